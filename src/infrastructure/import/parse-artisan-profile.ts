@@ -1,0 +1,53 @@
+import { fail, succeed, type Result } from '@core/result';
+import type { IsoDateTime } from '@domain/time/iso-date-time';
+
+import { readText, type ArtisanProfile } from './artisan-fields';
+import { exceedsNestingLimit } from './nesting-limit';
+import { parseJson, parsePythonLiteral } from './parse-python-literal';
+import { readArtisanDate } from './read-artisan-date';
+import { readArtisanDescription, type ArtisanDescription } from './read-artisan-description';
+import { readArtisanMarks, type ArtisanMarks } from './read-artisan-marks';
+import { readArtisanMeasurements, type ArtisanMeasurements } from './read-artisan-measurements';
+
+export interface ArtisanRoast extends ArtisanDescription, ArtisanMarks, ArtisanMeasurements {
+  roastUuid: string | null;
+  roastedAt: IsoDateTime;
+}
+
+/** `malformed`: the text is truncated, or is neither JSON nor a Python literal. */
+export type ArtisanFailure = 'malformed' | 'tooDeep' | 'notArtisan' | 'noDrop' | 'noDate';
+
+function isArtisanProfile(value: unknown): value is ArtisanProfile {
+  return typeof value === 'object' && value !== null && 'timex' in value && Array.isArray(value.timex);
+}
+
+/** Reads the roast from `value`, an already parsed profile. */
+export function readArtisanProfile(value: unknown): Result<ArtisanRoast, ArtisanFailure> {
+  if (!isArtisanProfile(value)) return fail('notArtisan');
+
+  const marks = readArtisanMarks(value);
+  if (marks === null) return fail('noDrop');
+
+  const roastedAt = readArtisanDate(value);
+  if (roastedAt === null) return fail('noDate');
+
+  const roastUuid = readText(value['roastUUID']);
+  return succeed({
+    roastUuid: roastUuid === '' ? null : roastUuid,
+    roastedAt,
+    ...readArtisanDescription(value),
+    ...marks,
+    ...readArtisanMeasurements(value),
+  });
+}
+
+/** Reads the roast from `text`, the content of an `.alog` file or of Artisan's JSON export. */
+export function parseArtisanProfile(text: string): Result<ArtisanRoast, ArtisanFailure> {
+  // `trim` also removes a byte order mark.
+  const literal = text.trim();
+  if (exceedsNestingLimit(literal)) return fail('tooDeep');
+
+  const json = parseJson(literal);
+  const profile = json.ok ? json : parsePythonLiteral(literal);
+  return profile.ok ? readArtisanProfile(profile.value) : profile;
+}

@@ -1,0 +1,43 @@
+import { roundHalfUp } from '@core/math';
+
+import { readList, readNumber, type ArtisanProfile } from './artisan-fields';
+
+/** Whole seconds since the charge. Those that are set are positive and strictly ascending. */
+export interface ArtisanMarks {
+  dryEndSec: number | null;
+  firstCrackSec: number | null;
+  secondCrackSec: number | null;
+  totalSec: number;
+}
+
+/** Indices into `timeindex`, whose values are in turn indices into the sample times, `timex`. */
+const EVENT_INDICES = { charge: 0, dryEnd: 1, firstCrack: 2, secondCrack: 4, drop: 6 };
+
+/** Returns the seconds from the start of the recording to `event`, or null if it is unset. */
+function readRecordingSec(profile: ArtisanProfile, event: keyof typeof EVENT_INDICES): number | null {
+  const sampleIndex = readNumber(readList(profile['timeindex'])[EVENT_INDICES[event]]);
+  const unsetIndex = event === 'charge' ? -1 : 0;
+  if (sampleIndex === null || sampleIndex <= unsetIndex) return null;
+  return readNumber(readList(profile['timex'])[sampleIndex]);
+}
+
+/** Returns null if the profile has no drop after the charge. */
+export function readArtisanMarks(profile: ArtisanProfile): ArtisanMarks | null {
+  const chargeSec = readRecordingSec(profile, 'charge') ?? 0;
+
+  function readMarkBetween(event: keyof typeof EVENT_INDICES, startSec: number, endSec: number): number | null {
+    const recordingSec = readRecordingSec(profile, event);
+    if (recordingSec === null) return null;
+    const markSec = roundHalfUp(recordingSec - chargeSec);
+    return markSec > startSec && markSec < endSec ? markSec : null;
+  }
+
+  const totalSec = readMarkBetween('drop', 0, Infinity);
+  if (totalSec === null) return null;
+
+  // First crack is read first: of two marks that contradict each other, it is the more reliable.
+  const firstCrackSec = readMarkBetween('firstCrack', 0, totalSec);
+  const dryEndSec = readMarkBetween('dryEnd', 0, firstCrackSec ?? totalSec);
+  const secondCrackSec = readMarkBetween('secondCrack', firstCrackSec ?? dryEndSec ?? 0, totalSec);
+  return { dryEndSec, firstCrackSec, secondCrackSec, totalSec };
+}
