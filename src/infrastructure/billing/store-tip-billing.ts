@@ -19,7 +19,7 @@ const UNAVAILABLE_BILLING: TipBilling = {
 };
 
 /** Adapts StoreKit and Google Play Billing to `TipBilling`. A null `nativeModule` makes billing unavailable. */
-export function createStoreTipBilling(nativeModule: TipBillingModule | null = tipBillingModule): TipBilling {
+export function createStoreTipBilling(nativeModule = tipBillingModule): TipBilling {
   if (nativeModule === null) return UNAVAILABLE_BILLING;
 
   return {
