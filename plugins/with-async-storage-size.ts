@@ -1,0 +1,13 @@
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const PROPERTY_KEY = 'AsyncStorage_db_size_in_MB';
+
+/** Sets the size limit of AsyncStorage's Android database, which is 6 MB by default. */
+const withAsyncStorageSize: ConfigPlugin<{ sizeMb: number }> = (config, { sizeMb }) =>
+  withGradleProperties(config, (modConfig) => {
+    const otherItems = modConfig.modResults.filter((item) => item.type !== 'property' || item.key !== PROPERTY_KEY);
+    modConfig.modResults = [...otherItems, { type: 'property', key: PROPERTY_KEY, value: String(sizeMb) }];
+    return modConfig;
+  });
+
+export default withAsyncStorageSize;
