@@ -12,16 +12,25 @@ function convertEpoch(epochSec: number | null): IsoDateTime | null {
   return epochSec !== null && isInRange(epochSec, EPOCH_RANGE_SEC) ? toIsoDateTime(epochSec * SECOND_MS) : null;
 }
 
+/** The oldest profiles have only `roastdate`, which is localized. Only its English form is read. */
+function readIsoDate(profile: ArtisanProfile): string | null {
+  const options = { locale: 'en-US' };
+  return (
+    DateTime.fromFormat(readText(profile['roastisodate']), 'yyyy-MM-dd', options).toISODate() ??
+    DateTime.fromFormat(readText(profile['roastdate']), 'EEE MMM d yyyy', options).toISODate()
+  );
+}
+
 /** Reads the wall-clock fields, in the device's time zone unless the profile has its own offset. */
 function readWallClockEpochSec(profile: ArtisanProfile): number | null {
   const secondsWestOfUtc = readNumber(profile['roasttzoffset']);
   const zone = secondsWestOfUtc === null ? 'local' : FixedOffsetZone.instance(-secondsWestOfUtc / 60);
-  const date = DateTime.fromISO(readText(profile['roastisodate']), { zone });
-  if (!date.isValid) return null;
+  const isoDate = readIsoDate(profile);
+  if (isoDate === null) return null;
 
-  const dateTime = DateTime.fromISO(`${date.toISODate()}T${readText(profile['roasttime'])}`, { zone });
+  const dateTime = DateTime.fromISO(`${isoDate}T${readText(profile['roasttime'])}`, { zone });
   // Without a time, noon keeps the calendar date in nearly every time zone.
-  return (dateTime.isValid ? dateTime : date.set({ hour: 12 })).toSeconds();
+  return (dateTime.isValid ? dateTime : DateTime.fromISO(`${isoDate}T12:00`, { zone })).toSeconds();
 }
 
 export function readArtisanDate(profile: ArtisanProfile): IsoDateTime | null {

@@ -1,23 +1,44 @@
+import { ARTISAN_DEFAULT_TITLES } from './artisan-default-titles';
 import { readText, type ArtisanProfile } from './artisan-fields';
 
 export interface ArtisanDescription {
-  /** One line of at most 60 characters. */
+  /** One line of at most `MAX_BEAN_NAME_LENGTH` characters. */
   beanName: string | null;
   /** Never truncated, so it can exceed the limit for typed notes. */
   notes: string;
 }
 
 const MAX_BEAN_NAME_LENGTH = 60;
-const DEFAULT_TITLE = 'Roaster Scope';
 
+function readLabel(value: unknown): string {
+  const label = readText(value);
+  return ARTISAN_DEFAULT_TITLES.has(label) ? '' : label;
+}
+
+/** Truncates `line` at a space where it has one, and never inside a surrogate pair. */
+function truncateName(line: string): string {
+  if (line.length <= MAX_BEAN_NAME_LENGTH) return line;
+  const spaceIndex = line.lastIndexOf(' ', MAX_BEAN_NAME_LENGTH);
+  return line.slice(0, spaceIndex === -1 ? MAX_BEAN_NAME_LENGTH : spaceIndex).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** The name is the first line of `beans`, else of `title`. Whatever else those two say precedes the notes. */
 export function readArtisanDescription(profile: ArtisanProfile): ArtisanDescription {
-  const title = readText(profile['title']);
-  const labels = [readText(profile['beans']), title === DEFAULT_TITLE ? '' : title].filter((label) => label !== '');
-  const beanName = labels[0]?.split('\n', 1)[0]?.slice(0, MAX_BEAN_NAME_LENGTH).trim() ?? null;
+  const beans = readLabel(profile['beans']);
+  const title = readLabel(profile['title']);
+  const label = beans === '' ? title : beans;
+  const [firstLine = ''] = label.split('\n', 1);
+  const fullName = firstLine.replace(/\s+/g, ' ').trim();
+  const beanName = truncateName(fullName);
+
   const paragraphs = [
-    ...labels.filter((label) => label !== beanName),
+    title === label || title === beanName ? '' : title,
+    beanName === fullName ? label.slice(firstLine.length).trim() : label,
     readText(profile['roastingnotes']),
     readText(profile['cuppingnotes']),
   ];
-  return { beanName, notes: paragraphs.filter((paragraph) => paragraph !== '').join('\n\n') };
+  return {
+    beanName: beanName === '' ? null : beanName,
+    notes: paragraphs.filter((paragraph) => paragraph !== '').join('\n\n'),
+  };
 }

@@ -12,6 +12,8 @@ export interface ArtisanMarks {
 
 /** Indices into `timeindex`, whose values are in turn indices into the sample times, `timex`. */
 const EVENT_INDICES = { charge: 0, dryEnd: 1, firstCrack: 2, secondCrack: 4, drop: 6 };
+/** A drop a day or more after the charge is corrupt data. */
+const MAX_TOTAL_SEC = 24 * 60 * 60;
 
 /** Returns the seconds from the start of the recording to `event`, or null if it is unset. */
 function readRecordingSec(profile: ArtisanProfile, event: keyof typeof EVENT_INDICES): number | null {
@@ -32,7 +34,7 @@ export function readArtisanMarks(profile: ArtisanProfile): ArtisanMarks | null {
     return markSec > startSec && markSec < endSec ? markSec : null;
   }
 
-  const totalSec = readMarkBetween('drop', 0, Infinity);
+  const totalSec = readMarkBetween('drop', 0, MAX_TOTAL_SEC);
   if (totalSec === null) return null;
 
   // First crack is read first: of two marks that contradict each other, it is the more reliable.
