@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from '../package.json';
+
 const config: ExpoConfig = {
   name: 'Roastcast Dev',
   slug: 'roastcast-dev',
+  version,
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -15,6 +15,7 @@ export async function deleteAllData(app: App): Promise<WriteResult> {
   settings.setState(settings.getInitialState());
   storage.setState(storage.getInitialState());
 
-  const [result] = await Promise.all([app.database.eraseAll(), app.services.fileSharer.clearCachedFiles()]);
-  return result;
+  const eraseResult = await app.database.eraseAll();
+  const cacheResult = app.services.fileSharer.clearCachedFiles();
+  return eraseResult.ok ? cacheResult : eraseResult;
 }

@@ -27,9 +27,9 @@ export interface NotificationChannelNames {
 
 /** Holds at most one local notification. No method rejects. */
 export interface PhaseNotifier {
-  /** Prompts only if the user has never answered. Resolves to whether notifications are allowed. */
+  /** Prompts if the system still allows it. Resolves to whether notifications are allowed. */
   requestPermission: (channelNames: NotificationChannelNames) => Promise<boolean>;
-  isPermissionDenied: () => Promise<boolean>;
+  isPermissionGranted: () => Promise<boolean>;
   /** Replaces the scheduled notification; null cancels it. */
   setNotification: (notification: PhaseNotification | null) => Promise<void>;
   subscribeToTaps: (listener: () => void) => Unsubscribe;

@@ -24,6 +24,7 @@ export interface Settings extends Preferences {
   updatedAt: IsoDateTime;
   preferencesUpdatedAt: IsoDateTime;
   timerMuted: boolean;
+  notificationPermissionRequested: boolean;
   lastWeatherId: string | null;
   lastProfileId: string;
   lastBeanId: string | null;
@@ -46,6 +47,7 @@ export function createDefaultSettings(unit: TemperatureUnit): Settings {
     spokenAlertsEnabled: false,
     historyPlanningEnabled: false,
     timerMuted: false,
+    notificationPermissionRequested: false,
     lastWeatherId: null,
     lastProfileId: DEFAULT_PROFILE.id,
     lastBeanId: null,

@@ -12,7 +12,8 @@ export type ShareFailure = 'writeFailed' | 'shareFailed';
 export interface FileSharer {
   /** Writes the file to the cache and opens the system share sheet. Dismissing the sheet counts as success. */
   shareFile: (file: OutgoingFile) => Promise<Result<void, ShareFailure>>;
-  clearCachedFiles: () => Promise<void>;
+  /** Deletes the cached copies of exported and imported files. */
+  clearCachedFiles: () => Result<void, 'writeFailed'>;
 }
 
 export interface IncomingFile {
