@@ -1,28 +1,25 @@
 import { fail, succeed, type Result } from '@core/result';
-import type { IsoDateTime } from '@domain/time/iso-date-time';
+import type { ArtisanRoast } from '@domain/transfer/artisan-roast';
 
 import { readText, type ArtisanProfile } from './artisan-fields';
 import { exceedsNestingLimit } from './nesting-limit';
 import { parseJson, parsePythonLiteral } from './parse-python-literal';
 import { readArtisanDate } from './read-artisan-date';
-import { readArtisanDescription, type ArtisanDescription } from './read-artisan-description';
-import { readArtisanMarks, type ArtisanMarks } from './read-artisan-marks';
-import { readArtisanMeasurements, type ArtisanMeasurements } from './read-artisan-measurements';
+import { readArtisanDescription } from './read-artisan-description';
+import { readArtisanMarks } from './read-artisan-marks';
+import { readArtisanMeasurements } from './read-artisan-measurements';
 
-export interface ArtisanRoast extends ArtisanDescription, ArtisanMarks, ArtisanMeasurements {
-  roastUuid: string | null;
-  roastedAt: IsoDateTime;
-}
+type ProfileFailure = 'notArtisan' | 'noDrop' | 'noDate';
 
 /** `malformed`: the text is truncated, or is neither JSON nor a Python literal. */
-export type ArtisanFailure = 'malformed' | 'tooDeep' | 'notArtisan' | 'noDrop' | 'noDate';
+type ArtisanFailure = 'malformed' | 'tooDeep' | ProfileFailure;
 
 function isArtisanProfile(value: unknown): value is ArtisanProfile {
   return typeof value === 'object' && value !== null && 'timex' in value && Array.isArray(value.timex);
 }
 
 /** Reads the roast from `value`, an already parsed profile. */
-export function readArtisanProfile(value: unknown): Result<ArtisanRoast, ArtisanFailure> {
+export function readArtisanProfile(value: unknown): Result<ArtisanRoast, ProfileFailure> {
   if (!isArtisanProfile(value)) return fail('notArtisan');
 
   const marks = readArtisanMarks(value);

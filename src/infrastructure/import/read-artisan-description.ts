@@ -1,14 +1,14 @@
+import { MAX_NAME_LENGTH } from '@domain/input/field-schemas';
+
 import { ARTISAN_DEFAULT_TITLES } from './artisan-default-titles';
 import { readText, type ArtisanProfile } from './artisan-fields';
 
-export interface ArtisanDescription {
-  /** One line of at most `MAX_BEAN_NAME_LENGTH` characters. */
+interface ArtisanDescription {
+  /** One line of at most `MAX_NAME_LENGTH` characters. */
   beanName: string | null;
   /** Never truncated, so it can exceed the limit for typed notes. */
   notes: string;
 }
-
-const MAX_BEAN_NAME_LENGTH = 60;
 
 function readLabel(value: unknown): string {
   const label = readText(value);
@@ -17,9 +17,9 @@ function readLabel(value: unknown): string {
 
 /** Truncates `line` at a space where it has one, and never inside a surrogate pair. */
 function truncateName(line: string): string {
-  if (line.length <= MAX_BEAN_NAME_LENGTH) return line;
-  const spaceIndex = line.lastIndexOf(' ', MAX_BEAN_NAME_LENGTH);
-  return line.slice(0, spaceIndex === -1 ? MAX_BEAN_NAME_LENGTH : spaceIndex).replace(/[\ud800-\udbff]$/, '');
+  if (line.length <= MAX_NAME_LENGTH) return line;
+  const spaceIndex = line.lastIndexOf(' ', MAX_NAME_LENGTH);
+  return line.slice(0, spaceIndex === -1 ? MAX_NAME_LENGTH : spaceIndex).replace(/[\ud800-\udbff]$/, '');
 }
 
 /** The name is the first line of `beans`, else of `title`. Whatever else those two say precedes the notes. */

@@ -3,7 +3,7 @@ import { roundHalfUp } from '@core/math';
 import { readList, readNumber, type ArtisanProfile } from './artisan-fields';
 
 /** Whole seconds since the charge. Those that are set are positive and strictly ascending. */
-export interface ArtisanMarks {
+interface ArtisanMarks {
   dryEndSec: number | null;
   firstCrackSec: number | null;
   secondCrackSec: number | null;

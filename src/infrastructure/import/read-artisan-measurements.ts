@@ -1,11 +1,12 @@
 import { isInRange, roundHalfUp, type Range } from '@core/math';
 import { MOISTURE_RANGE_PCT } from '@domain/beans/bean';
+import { WEIGHT_RANGE_G } from '@domain/input/field-schemas';
 import { AMBIENT_TEMPERATURE_RANGE_C, convertToCelsius, HUMIDITY_RANGE_PCT } from '@domain/weather/weather-conditions';
 
 import { readList, readNonZeroNumber, readText, type ArtisanProfile } from './artisan-fields';
 
 /** Each is rounded to one decimal, and null if unset or impossible. */
-export interface ArtisanMeasurements {
+interface ArtisanMeasurements {
   chargeWeightG: number | null;
   endWeightG: number | null;
   weatherTempC: number | null;
@@ -19,7 +20,6 @@ const GRAMS_PER_UNIT = new Map([
   ['lb', 453.59237],
   ['oz', 28.349523125],
 ]);
-const WEIGHT_RANGE_G: Range = { min: 0.1, max: Number.MAX_SAFE_INTEGER };
 
 function roundWithinRange(value: number | null, range: Range): number | null {
   if (value === null) return null;
