@@ -48,7 +48,7 @@ function findEventError(field: EventField, form: LogForm): ValidationCode | null
 }
 
 function findEndWeightError(text: string, form: LogForm): ValidationCode | null {
-  const isBelowCharge = (readDecimal(text) ?? 0) < (readDecimal(form.chargeWeight) ?? Infinity);
+  const isBelowCharge = (readDecimal(text) ?? -Infinity) < (readDecimal(form.chargeWeight) ?? Infinity);
   return findWeightError(text) ?? (isBelowCharge ? null : 'endWeightNotBelowCharge');
 }
 
@@ -64,6 +64,11 @@ export function createLogFormSchema(
 ): ObjectSchema<LogForm> {
   const createEventSchema = (field: EventField): ReturnType<typeof createTextSchema> =>
     createTextSchema<LogForm>((_, form) => findEventError(field, form));
+  // A timed roast cannot edit its weather, and its forecast may lie outside the manual range.
+  const weatherSchema: ObjectSchema<WeatherForm> =
+    log.entrySource === 'timer'
+      ? object({ temperature: string().defined(), humidity: string().defined() })
+      : createWeatherFormSchema(unit, false);
 
   return object({
     beanId: string().nullable().defined(),
@@ -80,7 +85,7 @@ export function createLogFormSchema(
     levelReached: string().oneOf(ROAST_LEVELS).nullable().defined(),
     rating: number().nullable().defined(),
     notes: createTextSchema((notes) => (notes.length > getNotesLimit(log) ? 'notesTooLong' : null)),
-  }).concat(createWeatherFormSchema(unit, false));
+  }).concat(weatherSchema);
 }
 
 function readUntimedRoastFields(log: CompletedRoast, form: LogForm, unit: TemperatureUnit): Partial<CompletedRoast> {
