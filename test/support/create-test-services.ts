@@ -8,6 +8,7 @@ import { createFakeTipBilling } from '@dev/fakes/fake-tip-billing';
 import { createFakeWeatherSource } from '@dev/fakes/fake-weather-source';
 import { createInMemoryKeyValueStore } from '@dev/fakes/in-memory-key-value-store';
 import { systemClock } from '@infrastructure/device/system-clock';
+import { fileFormats } from '@infrastructure/export/file-formats';
 import { createDatabaseOpener } from '@infrastructure/storage/open-database';
 
 import {
@@ -52,7 +53,7 @@ export function createTestServices({
     filePicker: createTestFilePicker(pickedFiles),
     tipBilling: createFakeTipBilling({ behavior, clock, createId, confirmPurchase }),
   };
-  const services = { ...standIns, openDatabase: createDatabaseOpener(store), clock, createId };
+  const services = { ...standIns, openDatabase: createDatabaseOpener(store), clock, createId, fileFormats };
   return { services, store, behavior, confirmPurchase, ...standIns };
 }
 
