@@ -9,6 +9,7 @@ import {
   getElapsedSec,
   markNextEvent,
   pauseRoast,
+  recordElapsedSec,
   resumeRoast,
   startRoast,
   undoLastMark,
@@ -41,7 +42,8 @@ async function changeActiveRoast(
   const { roast } = app.stores.timer.getState();
   if (!roast) return NO_WRITE;
   confirmTap(app);
-  return saveActiveRoast(app, change(roast, app.services.clock.getNow()));
+  const displayedRoast = recordElapsedSec(roast, getDisplayedSec(app, roast));
+  return saveActiveRoast(app, change(displayedRoast, app.services.clock.getNow()));
 }
 
 /** Does nothing while another roast is active. */
@@ -92,13 +94,13 @@ export async function stopTimer(app: App, state: CompletedRoast['state']): Promi
   if (!roast) return NO_WRITE;
   confirmTap(app);
 
+  const totalSec = getDisplayedSec(app, roast);
   if (state === 'finished') {
-    app.stores.timer.setState({
-      resumable: { roast, expiresAt: addMs(app.services.clock.getNow(), RESUME_WINDOW_MS) },
-    });
+    const expiresAt = addMs(app.services.clock.getNow(), RESUME_WINDOW_MS);
+    app.stores.timer.setState({ resumable: { roast: recordElapsedSec(roast, totalSec), expiresAt } });
   }
   if (!app.stores.settings.getState().loggingEnabled) return discardActiveRoast(app);
-  return logActiveRoast(app, completeRoast(roast, state, getDisplayedSec(app, roast)));
+  return logActiveRoast(app, completeRoast(roast, state, totalSec));
 }
 
 /** Undoes Finish, with the clock where it would have been. Resolves to false if that is no longer possible. */

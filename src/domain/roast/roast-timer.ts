@@ -47,6 +47,11 @@ export function pauseRoast(roast: ActiveRoast, now: IsoDateTime): ActiveRoast {
   };
 }
 
+/** Makes `elapsedSec` the lower bound of the elapsed time, whatever the device clock is set to later. */
+export function recordElapsedSec(roast: ActiveRoast, elapsedSec: number): ActiveRoast {
+  return { ...roast, recordedElapsedMs: Math.max(roast.recordedElapsedMs, elapsedSec * SECOND_MS) };
+}
+
 function runFrom(roast: ActiveRoast, elapsedMs: number, now: IsoDateTime): ActiveRoast {
   const excludedMs = getDurationMs(roast.startedAt, now) - elapsedMs;
   return { ...roast, state: 'running', excludedMs, recordedElapsedMs: elapsedMs };
@@ -87,9 +92,7 @@ function setMark(roast: ActiveRoast, mark: RoastMark, markSec: number | null): A
 /** Records dry end, first crack or second crack, whichever is next, at `elapsedSec`. */
 export function markNextEvent(roast: ActiveRoast, elapsedSec: number): ActiveRoast {
   const mark = getNextMark(roast);
-  if (mark === null) return roast;
-  const recordedElapsedMs = Math.max(roast.recordedElapsedMs, elapsedSec * SECOND_MS);
-  return { ...setMark(roast, mark, elapsedSec), recordedElapsedMs };
+  return mark === null ? roast : recordElapsedSec(setMark(roast, mark, elapsedSec), elapsedSec);
 }
 
 export function undoLastMark(roast: ActiveRoast): ActiveRoast {
