@@ -5,6 +5,15 @@ const FORMAT_VERSION = 1;
 export interface StoredRecord {
   id: string;
   updatedAt?: string;
+  preferencesUpdatedAt?: string;
+}
+
+/**
+ * Returns a key that sorts the copies of one record from oldest to newest. The user's last choice ranks first, so that
+ * default settings written while the stored ones were unreadable do not replace them.
+ */
+export function getVersionKey({ preferencesUpdatedAt = '', updatedAt = '' }: StoredRecord): string {
+  return preferencesUpdatedAt + updatedAt;
 }
 
 export function getKeyPrefix(name: CollectionName): string {

@@ -1,7 +1,7 @@
 import { splitIntoBatches } from '@core/batches';
 import type { CollectionName, LoadedCollection, WriteResult } from '@domain/storage/database';
 
-import { getKeyPrefix, parseChunk, serializeChunk, type StoredRecord } from './chunk-format';
+import { getKeyPrefix, getVersionKey, parseChunk, serializeChunk, type StoredRecord } from './chunk-format';
 import type { KeyValueStore } from './key-value-store';
 import type { Write, WriteQueue } from './write-queue';
 
@@ -112,7 +112,7 @@ export class ChunkedCollection {
         this.chunkByRecordId.set(record.id, chunk);
         continue;
       }
-      const isOutdated = (record.updatedAt ?? '') < (duplicate.updatedAt ?? '');
+      const isOutdated = getVersionKey(record) < getVersionKey(duplicate);
       const [outdatedChunk, outdatedRecord] = isOutdated ? [chunk, record] : [otherChunk, duplicate];
       outdatedChunk.records = outdatedChunk.records.filter((candidate) => candidate !== outdatedRecord);
       this.chunkByRecordId.set(record.id, isOutdated ? otherChunk : chunk);
