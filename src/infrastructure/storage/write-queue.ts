@@ -26,11 +26,14 @@ export function createWriteQueue(onResult: (result: WriteResult) => void): Write
   }
 
   return {
-    enqueue: (writes) => {
+    enqueue: async (writes) => {
       writes.forEach((write) => pendingWrites.add(write));
       const run = lastRun.then(runPendingWrites);
-      lastRun = run.then(onResult);
-      return run;
+      // `onResult` stays outside the chain, so that an exception in it cannot block later writes.
+      lastRun = run;
+      const result = await run;
+      onResult(result);
+      return result;
     },
     discardPending: () => pendingWrites.clear(),
   };
