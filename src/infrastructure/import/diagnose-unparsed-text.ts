@@ -5,7 +5,6 @@ import type { FileCause } from '@domain/transfer/import-preview';
 const SAMPLE_LENGTH = 10_000;
 const SAMPLE_ROW_COUNT = 3;
 
-// eslint-disable-next-line no-control-regex -- Control characters are what sets binary data apart from text.
 const CONTROL_CHARACTER = /[\x00-\x08\x0e-\x1f]/;
 /** The start of a dictionary or of a list of dictionaries, in JSON or Python. */
 const LITERAL_START = /^(?:\[\s*)?(?:\{\s*(?:u?['"]|$)|$)/;
