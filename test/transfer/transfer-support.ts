@@ -1,21 +1,15 @@
-import { getLogs, saveLogs } from '@application/logs/log-operations';
-import { saveRecords } from '@application/records';
+import { getLogs } from '@application/logs/log-operations';
 import { exportBackup, exportLogs } from '@application/transfer/export-operations';
 import { applyImport, previewImport } from '@application/transfer/import-operations';
-import { createTestServices, launchTestApp } from '@test/support/create-test-services';
+import { createTestApp } from '@test/support/create-test-app';
+import { launchTestApp } from '@test/support/create-test-services';
 
 export function ignoreProgress() {}
 
-/** Launches an app that stores the given records. */
-export async function launchAppWithData({ beans = [], profiles = [], plans = [], logs = [] } = {}) {
-  const { services, store, fileSharer } = createTestServices();
-  const relaunchApp = () => launchTestApp(services);
-  const app = await relaunchApp();
-  await saveRecords(app, 'beans', beans);
-  await saveRecords(app, 'profiles', profiles);
-  await saveRecords(app, 'plans', plans);
-  await saveLogs(app, logs);
-  return { app, store, fileSharer, relaunchApp };
+/** As `createTestApp`, with a function that launches the app again on the same storage. */
+export async function launchAppWithData(data = {}) {
+  const context = await createTestApp(data);
+  return { ...context, relaunchApp: () => launchTestApp(context.services) };
 }
 
 /** Returns everything that a backup holds, except the settings. */

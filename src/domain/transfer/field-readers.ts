@@ -76,7 +76,8 @@ export function readTimestamp(value: unknown): IsoDateTime | undefined {
   // The app's own files hold the stored form, which this confirms far faster than luxon.
   if (new Date(value).toJSON() === value) return value;
 
-  const dateTime = DateTime.fromISO(value);
+  // Data tools such as pandas write a space for the `T`.
+  const dateTime = DateTime.fromISO(value.replace(' ', 'T'));
   const timestamp = dateTime.isValid ? toIsoDateTime(dateTime.toMillis()) : '';
   return ISO_DATE_PREFIX.test(timestamp) ? timestamp : undefined;
 }

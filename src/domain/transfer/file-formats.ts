@@ -29,7 +29,7 @@ export interface LogWriter {
   joinBatches: (batches: readonly string[]) => string;
 }
 
-export interface ParsedBackup extends Record<'beans' | 'profiles' | 'plans' | 'logs', readonly unknown[]> {
+interface ParsedBackup extends Record<'beans' | 'profiles' | 'plans' | 'logs', readonly unknown[]> {
   kind: 'backup';
   settings: unknown;
 }

@@ -53,7 +53,7 @@ describe('readLogRecord', () => {
     expect(readLogRecord(value).ok).toBe(false);
   });
 
-  it.each(['2027-01-11T09:00:00Z', '2027-01-11T11:00:00+02:00', '2027-01-11T10:00'])(
+  it.each(['2027-01-11T09:00:00Z', '2027-01-11T11:00:00+02:00', '2027-01-11T10:00', '2027-01-11 09:00:00Z'])(
     'normalizes the timestamp %s',
     (startedAt) => {
       expect(readLog({ startedAt }).startedAt).toBe('2027-01-11T09:00:00.000Z');
