@@ -2,7 +2,7 @@ import type { App } from '@application/app';
 import { loadRecords } from '@application/records';
 import { reserveBatchNumber, updateSettings } from '@application/settings/settings-operations';
 import { clearActiveRoast } from '@application/timer/active-roast';
-import { sortLogs, upsertLog, upsertLogs } from '@domain/logs/log-order';
+import { insertLog, sortLogs, upsertLog, upsertLogs } from '@domain/logs/log-order';
 import type { CompletedRoast } from '@domain/roast/roast-log';
 import type { WriteResult } from '@domain/storage/database';
 
@@ -45,7 +45,9 @@ export function saveLog(app: App, log: CompletedRoast): Promise<WriteResult> {
     updatedAt: app.services.clock.getNow(),
   };
   forgetResumableRoast(app, log.id);
-  app.stores.logs.setState({ logs: upsertLog(getLogs(app), savedLog) });
+  // For a new log, `upsertLog` would compare the id of every log.
+  const addLog = app.database.hasRecord('logs', log.id) ? upsertLog : insertLog;
+  app.stores.logs.setState({ logs: addLog(getLogs(app), savedLog) });
   return app.database.save('logs', [savedLog]);
 }
 

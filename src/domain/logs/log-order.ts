@@ -22,6 +22,12 @@ function findInsertionIndex(logs: readonly CompletedRoast[], log: CompletedRoast
   return lowIndex;
 }
 
+/** Returns `logs` with `log`, whose id they lack, added in order. */
+export function insertLog(logs: readonly CompletedRoast[], log: CompletedRoast): CompletedRoast[] {
+  const index = findInsertionIndex(logs, log);
+  return logs.slice(0, index).concat([log], logs.slice(index));
+}
+
 /** Returns `logs` with `log` added or replaced, in order and without sorting all of them again. */
 export function upsertLog(logs: readonly CompletedRoast[], log: CompletedRoast): CompletedRoast[] {
   const result = logs.slice();

@@ -34,6 +34,8 @@ export interface LoadedCollection<StoredRecord> {
  */
 export interface Database {
   load: <Name extends CollectionName>(name: Name) => Promise<LoadedCollection<RecordTypes[Name]>>;
+  /** Counts a record whose write is still queued. The collection must be loaded. */
+  hasRecord: (name: CollectionName, id: string) => boolean;
   /** Adds or replaces records by id. */
   save: <Name extends CollectionName>(name: Name, records: readonly RecordTypes[Name][]) => Promise<WriteResult>;
   remove: (name: CollectionName, ids: readonly string[]) => Promise<WriteResult>;

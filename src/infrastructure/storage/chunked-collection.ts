@@ -57,6 +57,10 @@ export class ChunkedCollection {
     };
   }
 
+  hasRecord(id: string): boolean {
+    return this.chunkByRecordId.has(id);
+  }
+
   save(records: readonly StoredRecord[]): Promise<WriteResult> {
     return this.writeChunks(new Set(records.map((record) => this.putRecord(record))));
   }

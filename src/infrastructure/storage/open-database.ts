@@ -23,6 +23,7 @@ function createDatabase(store: KeyValueStore, storedKeys: readonly string[], que
   return {
     load: <Name extends CollectionName>(name: Name) =>
       collections[name].load() as Promise<LoadedCollection<RecordTypes[Name]>>,
+    hasRecord: (name, id) => collections[name].hasRecord(id),
     save: (name, records) => collections[name].save(records),
     remove: (name, ids) => collections[name].remove(ids),
     eraseAll: async () => {
