@@ -1,6 +1,6 @@
 import type { App } from '@application/app';
 import { getLogs } from '@application/logs/log-operations';
-import { findRecord, getRecords } from '@application/records';
+import { findRecord, getRecords, saveRecords } from '@application/records';
 import { updateSettings } from '@application/settings/settings-operations';
 import { getCurrentSnapshot } from '@application/weather/weather-operations';
 import { calculateRoastPlan } from '@domain/plan/calculate-roast-plan';
@@ -10,9 +10,11 @@ import { applyWeather, createPlannedRoast, type PlanSelection, type PlanTimes } 
 import { findProfile } from '@domain/profiles/roast-profile';
 import { hasPlan, type PlannedRoast, type RoastLog } from '@domain/roast/roast-log';
 import { getPlannedDurations } from '@domain/roast/roast-metrics';
+import { getRememberedSelection } from '@domain/settings/settings';
+import type { WriteResult } from '@domain/storage/database';
 import type { WeatherSnapshot } from '@domain/weather/weather-snapshot';
 
-/** Returns an unsaved plan, and remembers its selection for the next one. */
+/** Returns an unsaved plan. */
 export function createPlan(
   app: App,
   selection: PlanSelection,
@@ -20,12 +22,12 @@ export function createPlan(
   weather: WeatherSnapshot,
 ): PlannedRoast {
   const { createId, clock } = app.services;
-  void updateSettings(app, {
-    lastProfileId: selection.profile.id,
-    lastBeanId: selection.bean?.id ?? null,
-    lastChargeWeightG: selection.chargeWeightG,
-  });
   return createPlannedRoast({ id: createId(), now: clock.getNow(), selection, times, weather });
+}
+
+export function savePlan(app: App, plan: PlannedRoast): Promise<WriteResult> {
+  void updateSettings(app, getRememberedSelection(plan));
+  return saveRecords(app, 'plans', [plan]);
 }
 
 function recalculateTimes(app: App, log: RoastLog, selection: PlanSelection, weather: WeatherSnapshot): PlanTimes {
@@ -52,14 +54,7 @@ export function replanRoast(app: App, log: RoastLog): PlannedRoast | null {
     baseTotalSec: log.baseTotalSec ?? profile.baseTotalSec,
     chargeWeightG: log.chargeWeightG,
   };
-  const times = recalculateTimes(app, log, selection, weather);
-  return createPlannedRoast({
-    id: app.services.createId(),
-    now: app.services.clock.getNow(),
-    selection,
-    times,
-    weather,
-  });
+  return createPlan(app, selection, recalculateTimes(app, log, selection, weather), weather);
 }
 
 export interface SavedPlanOptions {

@@ -1,7 +1,7 @@
 import type { App } from '@application/app';
 import { deleteLog, loadLogs, saveLog } from '@application/logs/log-operations';
 import { removeRecords } from '@application/records';
-import { reserveBatchNumber } from '@application/settings/settings-operations';
+import { updateSettings } from '@application/settings/settings-operations';
 import { succeed } from '@core/result';
 import type { CompletedRoast, PlannedRoast } from '@domain/roast/roast-log';
 import {
@@ -15,6 +15,7 @@ import {
   undoLastMark,
   type ActiveRoast,
 } from '@domain/roast/roast-timer';
+import { getRememberedSelection, getUpcomingBatchNumber } from '@domain/settings/settings';
 import type { WriteResult } from '@domain/storage/database';
 import { addMs, MINUTE_MS, type IsoDateTime } from '@domain/time/iso-date-time';
 
@@ -50,7 +51,13 @@ async function changeActiveRoast(
 export async function startTimer(app: App, plan: PlannedRoast): Promise<WriteResult> {
   if (app.stores.timer.getState().roast) return NO_WRITE;
   confirmTap(app);
-  const batchNumber = app.stores.settings.getState().loggingEnabled ? reserveBatchNumber(app) : null;
+  const batchNumber = getUpcomingBatchNumber(app.stores.settings.getState());
+  void updateSettings(app, {
+    ...getRememberedSelection(plan),
+    ...(batchNumber !== null && { lastBatchNumber: batchNumber }),
+    // The Timer asks for the permission while it waits for the first Start.
+    notificationPermissionRequested: true,
+  });
   app.stores.timer.setState({ resumable: null });
   void saveActiveRoast(app, startRoast({ ...plan, batchNumber }, app.services.clock.getNow()));
   return removeRecords(app, 'plans', [plan.id]);

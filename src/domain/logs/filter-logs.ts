@@ -26,7 +26,10 @@ function matchesBean(log: CompletedRoast, beanId: string | null): boolean {
 
 /** Returns a test for one folded search term against a log's names and notes, or its batch number as `#12`. */
 function createTermMatcher(term: string, names: LogNames): (log: CompletedRoast) => boolean {
-  if (/^#\d+$/.test(term)) return (log) => `#${log.batchNumber ?? ''}` === term || log.notes.includes(term);
+  if (/^#\d+$/.test(term)) {
+    const wholeNumber = new RegExp(`${term}(?!\\d)`);
+    return (log) => `#${log.batchNumber ?? ''}` === term || wholeNumber.test(log.notes);
+  }
 
   // Thousands of logs share a few names, so each name is folded once.
   const nameMatches = new Map<string | null, boolean>([[null, false]]);

@@ -11,18 +11,19 @@ import type { TemperatureUnit } from '@domain/weather/weather-conditions';
 import { createWeatherFormSchema, readTemperatureC, type WeatherForm } from '@domain/weather/weather-form';
 
 import { applyEventTimes } from './event-times';
-import { MAX_NOTES_LENGTH, type CompletedRoast } from './roast-log';
+import { MAX_NOTES_LENGTH, type CompletedRoast, type EventTimes } from './roast-log';
+import { calculateWeightLossPct } from './roast-metrics';
 
 export const EVENT_FIELDS = ['dryEnd', 'firstCrack', 'secondCrack', 'drop'] as const;
 type EventField = (typeof EVENT_FIELDS)[number];
+type EventForm = Record<EventField, string>;
+type WeightForm = Record<'chargeWeight' | 'endWeight', string>;
 
 /** The date, profile and weather fields apply only to a roast that was not timed in the app. */
-export interface LogForm extends WeatherForm, Record<EventField, string> {
+export interface LogForm extends WeatherForm, EventForm, WeightForm {
   beanId: string | null;
   profileId: string | null;
   startedAt: IsoDateTime;
-  chargeWeight: string;
-  endWeight: string;
   levelReached: RoastLevel | null;
   rating: number | null;
   notes: string;
@@ -34,7 +35,7 @@ const ORDER_CODES = [
   ['dryEnd', 'beforeDryEnd'],
 ] as const;
 
-function findEventError(field: EventField, form: LogForm): ValidationCode | null {
+function findEventError(field: EventField, form: EventForm): ValidationCode | null {
   const parsed = parseDuration(form[field]);
   if (!parsed.ok) return parsed.error;
   const eventSec = parsed.value;
@@ -47,9 +48,30 @@ function findEventError(field: EventField, form: LogForm): ValidationCode | null
   return violation?.[1] ?? null;
 }
 
-function findEndWeightError(text: string, form: LogForm): ValidationCode | null {
+function findEndWeightError(text: string, form: WeightForm): ValidationCode | null {
   const isBelowCharge = (readDecimal(text) ?? -Infinity) < (readDecimal(form.chargeWeight) ?? Infinity);
   return findWeightError(text) ?? (isBelowCharge ? null : 'endWeightNotBelowCharge');
+}
+
+/** Returns null unless every event field is valid. */
+export function readEventTimes(form: EventForm): EventTimes | null {
+  const totalSec = readDuration(form.drop);
+  if (totalSec === null || EVENT_FIELDS.some((field) => findEventError(field, form) !== null)) return null;
+  return {
+    dryEndSec: readDuration(form.dryEnd),
+    firstCrackSec: readDuration(form.firstCrack),
+    secondCrackSec: readDuration(form.secondCrack),
+    totalSec,
+  };
+}
+
+/** Returns null unless both weights are present and valid. */
+export function readWeightLossPct(form: WeightForm): number | null {
+  if (findWeightError(form.chargeWeight) ?? findEndWeightError(form.endWeight, form)) return null;
+  return calculateWeightLossPct({
+    chargeWeightG: readDecimal(form.chargeWeight),
+    endWeightG: readDecimal(form.endWeight),
+  });
 }
 
 /** Notes that a deletion header or an import made longer than the limit stay valid at that length. */
@@ -109,12 +131,7 @@ export function applyLogForm(
   bean: BeanProperties | null,
 ): CompletedRoast {
   const editedLog: CompletedRoast = {
-    ...applyEventTimes(log, {
-      dryEndSec: readDuration(form.dryEnd),
-      firstCrackSec: readDuration(form.firstCrack),
-      secondCrackSec: readDuration(form.secondCrack),
-      totalSec: readDuration(form.drop) ?? log.totalSec,
-    }),
+    ...applyEventTimes(log, readEventTimes(form) ?? log),
     ...(log.entrySource !== 'timer' && readUntimedRoastFields(log, form, unit)),
     beanId: form.beanId,
     deletedBeanName: form.beanId === null ? log.deletedBeanName : null,

@@ -114,6 +114,11 @@ export function createBlankLog(id: string, entrySource: RoastLog['entrySource'],
   };
 }
 
+/** Returns the starting point for a roast that was timed without the app. */
+export function createManualLog(id: string, now: IsoDateTime): CompletedRoast {
+  return { ...createBlankLog(id, 'manual', now), state: 'finished', startedAt: now, totalSec: 0 };
+}
+
 export function hasPlan<Log extends RoastLog>(log: Log): log is Log & PlannedRoast {
   return (
     log.targetDevelopmentPct !== null &&

@@ -1,4 +1,5 @@
 import { DEFAULT_PROFILE } from '@domain/profiles/roast-profile';
+import type { RoastLog } from '@domain/roast/roast-log';
 import { toIsoDateTime, type IsoDateTime } from '@domain/time/iso-date-time';
 import type { TemperatureUnit } from '@domain/weather/weather-conditions';
 
@@ -55,6 +56,22 @@ export function createDefaultSettings(unit: TemperatureUnit): Settings {
     lastBatchNumber: 0,
     lastBackupAt: null,
   };
+}
+
+/** Returns the settings that make the Plan builder open on the selection of `plan`. */
+export function getRememberedSelection(
+  plan: RoastLog,
+): Pick<Settings, 'lastProfileId' | 'lastBeanId' | 'lastChargeWeightG'> {
+  return {
+    lastProfileId: plan.profileId ?? DEFAULT_PROFILE.id,
+    lastBeanId: plan.beanId,
+    lastChargeWeightG: plan.chargeWeightG,
+  };
+}
+
+/** Returns the number that a roast started now would get, or null if it would not be logged. */
+export function getUpcomingBatchNumber({ loggingEnabled, lastBatchNumber }: Settings): number | null {
+  return loggingEnabled ? lastBatchNumber + 1 : null;
 }
 
 /** Returns the app language, and the device's regional variant of it (such as `es-MX`) for numbers and dates. */

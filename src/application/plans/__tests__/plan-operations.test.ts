@@ -9,7 +9,7 @@ import { getTimeAfterSec } from '@test/builders/time';
 import { createTestApp } from '@test/support/create-test-app';
 import { installFakeTime } from '@test/support/fake-time';
 
-import { createPlan, getSavedPlanOptions, replanRoast } from '../plan-operations';
+import { createPlan, getSavedPlanOptions, replanRoast, savePlan } from '../plan-operations';
 
 installFakeTime();
 
@@ -58,10 +58,10 @@ describe('createPlan', () => {
   it.each([
     [selection.bean, 'bean-1'],
     [null, null],
-  ])('remembers the selection for the next plan (%#)', async (bean, lastBeanId) => {
+  ])('remembers the selection once the plan is saved (%#)', async (bean, lastBeanId) => {
     const { app } = await createTestApp({ settings: { lastBeanId: 'other' } });
 
-    createPlan(app, { ...selection, bean }, times, NEUTRAL_SNAPSHOT);
+    await savePlan(app, createPlan(app, { ...selection, bean }, times, NEUTRAL_SNAPSHOT));
 
     expect(app.stores.settings.getState()).toMatchObject({
       lastProfileId: 'profile-1',

@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PHASES, type Phase } from '@domain/plan/phase';
+import { calculateSharePct } from '@domain/roast/roast-metrics';
+import { formatDuration, formatSignedDuration } from '@presentation/base/formatting/format-duration';
+import { useFormatter } from '@presentation/base/formatting/formatter-context';
+import { spacing } from '@presentation/base/theme/metrics';
+import { Card } from '@presentation/base/widgets/cards/card';
+import { Column, Row } from '@presentation/base/widgets/layout/stack';
+import { DividedRows } from '@presentation/base/widgets/lists/row-group';
+import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
+
+import { PhaseBar, PhaseDot } from './phase-bar';
+import type { PhaseTimes } from './phase-times';
+
+interface LabelledTimes extends PhaseTimes {
+  label: string;
+}
+
+interface PhaseComparisonProps {
+  /** Null shows `subject` alone. */
+  reference: LabelledTimes | null;
+  subject: LabelledTimes;
+}
+
+function LabelledBar({
+  times,
+  scaleSec,
+  isMuted,
+}: {
+  times: LabelledTimes;
+  scaleSec: number;
+  isMuted: boolean;
+}): ReactElement {
+  const textProps = isMuted
+    ? ({ variant: 'caption', color: 'textSecondary' } as const)
+    : ({ variant: 'captionStrong' } as const);
+  return (
+    <Column gap="xs">
+      <Row isSpread>
+        <AppText {...textProps}>{times.label}</AppText>
+        <AppText {...textProps} isTabular>
+          {formatDuration(times.totalSec)}
+        </AppText>
+      </Row>
+      <PhaseBar durations={times.durations} totalSec={times.totalSec} scaleSec={scaleSec} isMuted={isMuted} />
+    </Column>
+  );
+}
+
+/** One phase, or the whole roast if `phase` is null. */
+function ComparisonRow({ phase, reference, subject }: PhaseComparisonProps & { phase: Phase | null }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRatio, formatSignedPercent } = useFormatter();
+  const getSec = (times: PhaseTimes): number | null => (phase ? times.durations[`${phase}Sec`] : times.totalSec);
+  const subjectSec = getSec(subject);
+  const referenceSec = reference && getSec(reference);
+  const differenceSec = subjectSec === null || referenceSec === null ? null : subjectSec - referenceSec;
+  const differencePct = calculateSharePct(differenceSec, referenceSec ?? 0);
+  const sharePct = phase && calculateSharePct(subjectSec, subject.totalSec);
+
+  return (
+    <Row accessible isSpread style={styles.row}>
+      <Row>
+        {phase && <PhaseDot phase={phase} />}
+        <Column>
+          <AppText variant="control">{phase ? t(`phase.${phase}`) : t('roast.total')}</AppText>
+          {sharePct !== null && <Caption>{formatRatio(sharePct)}</Caption>}
+        </Column>
+      </Row>
+      <Row gap="xs" style={styles.values}>
+        {reference && (
+          <AppText color="textSecondary" isTabular style={styles.time}>
+            {formatDuration(referenceSec)}
+          </AppText>
+        )}
+        <AppText variant="bodyStrong" isTabular style={styles.time}>
+          {formatDuration(subjectSec)}
+        </AppText>
+        {reference && (
+          <Column style={styles.difference}>
+            {differenceSec !== null && (
+              <AppText variant="captionStrong" isTabular>
+                {formatSignedDuration(differenceSec)}
+              </AppText>
+            )}
+            {differencePct !== null && <Caption isTabular>{formatSignedPercent(Math.round(differencePct))}</Caption>}
+          </Column>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+/** Two phase bars on one scale, with the differences of `subject` from `reference`. */
+export function PhaseComparison({ reference, subject }: PhaseComparisonProps): ReactElement {
+  const scaleSec = Math.max(subject.totalSec, reference?.totalSec ?? 0);
+  return (
+    <Card style={styles.card}>
+      {reference && <LabelledBar times={reference} scaleSec={scaleSec} isMuted />}
+      <LabelledBar times={subject} scaleSec={scaleSec} isMuted={false} />
+      <DividedRows>
+        {PHASES.map((phase) => (
+          <ComparisonRow key={phase} phase={phase} reference={reference} subject={subject} />
+        ))}
+        {reference && <ComparisonRow phase={null} reference={reference} subject={subject} />}
+      </DividedRows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.xs },
+  row: { minHeight: 52, paddingVertical: spacing.sm, columnGap: 0 },
+  values: { marginLeft: 'auto' },
+  time: { minWidth: 44, textAlign: 'right' },
+  difference: { minWidth: 46, alignItems: 'flex-end' },
+});

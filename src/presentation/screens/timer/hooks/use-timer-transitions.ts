@@ -1,0 +1,59 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { RESUME_WINDOW_MS, resumeFinishedRoast, startTimer, stopTimer } from '@application/timer/timer-operations';
+import type { PlannedRoast } from '@domain/roast/roast-log';
+import { useApp } from '@presentation/base/hooks/app-context';
+import { hideToast, showToast } from '@presentation/base/widgets/feedback/toast';
+import { useAppNavigation } from '@presentation/navigation/routes';
+
+type TimerTransitions = Record<'startRoast' | 'finishRoast' | 'abortRoast', () => void>;
+
+/** The Timer's actions that also navigate. */
+export function useTimerTransitions(roast: PlannedRoast): TimerTransitions {
+  const { t } = useTranslation();
+  const app = useApp();
+  const navigation = useAppNavigation();
+  const timerRouteKey = useRoute().key;
+  const isLogging = (): boolean => app.stores.settings.getState().loggingEnabled;
+
+  function startRoast(): void {
+    hideToast();
+    void startTimer(app, roast);
+    // Going back from a running roast leads Home, not to the plan. The keys keep both screens mounted.
+    const homeRouteKey = navigation.getState().routes[0]?.key ?? 'Home';
+    navigation.reset({
+      index: 1,
+      routes: [
+        { name: 'Home', key: homeRouteKey },
+        { name: 'Timer', key: timerRouteKey },
+      ],
+    });
+  }
+
+  async function resumeRoast(): Promise<void> {
+    if (await resumeFinishedRoast(app)) navigation.navigate('Timer');
+  }
+
+  function finishRoast(): void {
+    void stopTimer(app, 'finished');
+    if (isLogging()) {
+      navigation.replace('LogForm', { mode: 'entry', logId: roast.id });
+      return;
+    }
+    navigation.goBack();
+    showToast({
+      message: t('timer.finishedNotLogged'),
+      durationMs: RESUME_WINDOW_MS,
+      action: { label: t('timer.resumeRoast'), onPress: () => void resumeRoast() },
+    });
+  }
+
+  function abortRoast(): void {
+    void stopTimer(app, 'aborted');
+    navigation.goBack();
+    if (isLogging()) showToast({ message: t('timer.abort.done') });
+  }
+
+  return { startRoast, finishRoast, abortRoast };
+}
