@@ -42,11 +42,12 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unnecessary-type-annotations': 'off',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       '@typescript-eslint/naming-convention': [
         'error',
-        { selector: 'variable', modifiers: ['destructured'], format: null },
+        { selector: 'variable', types: ['boolean'], modifiers: ['destructured'], format: null },
         { selector: 'variable', types: ['boolean'], format: ['PascalCase'], prefix: PREDICATE_PREFIXES },
       ],
       'no-restricted-properties': [

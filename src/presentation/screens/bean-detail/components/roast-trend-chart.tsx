@@ -99,8 +99,7 @@ export function RoastTrendChart({ roasts }: { roasts: readonly CompletedRoast[] 
               <G key={valueSec} transform={`translate(0 ${getY(valueSec, axisRange)})`}>
                 <Line x1={0} x2={plotWidth} y1={0} y2={0} stroke={colors.border} />
                 <SvgText
-                  x={width}
-                  y={4}
+                  transform={`translate(${width} 4)`}
                   textAnchor="end"
                   fontFamily={fonts.medium}
                   fontSize={12}

@@ -1,0 +1,3 @@
+import { createConfig } from './test/browser/create-config';
+
+export default createConfig({ testDir: 'test/e2e', port: 8090 });
