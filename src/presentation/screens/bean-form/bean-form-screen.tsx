@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { saveBean } from '@application/catalog/catalog-operations';
 import { BEAN_DENSITIES, BEAN_PROCESSES, GENERIC_BEAN } from '@domain/beans/bean';
 import { beanFormSchema, readBeanForm, type BeanForm } from '@domain/beans/bean-form';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
+import { createResolver } from '@presentation/base/forms/create-resolver';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
 import { useValidatedForm } from '@presentation/base/hooks/use-validated-form';
@@ -25,7 +25,7 @@ export function BeanFormScreen({ navigation, route }: ScreenProps<'BeanForm'>): 
   const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId));
   const properties = bean ?? GENERIC_BEAN;
 
-  const { control, handleSubmit } = useValidatedForm<BeanForm>(yupResolver(beanFormSchema), {
+  const { control, handleSubmit } = useValidatedForm<BeanForm>(createResolver(beanFormSchema), {
     name: bean?.name ?? '',
     origin: bean?.origin ?? '',
     density: properties.density,

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { saveManualWeather } from '@application/weather/weather-operations';
 import { convertFromCelsius } from '@domain/weather/weather-conditions';
 import { createWeatherFormSchema, readWeatherForm, type WeatherForm } from '@domain/weather/weather-form';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
+import { createResolver } from '@presentation/base/forms/create-resolver';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useCurrentSnapshot } from '@presentation/base/hooks/use-current-snapshot';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
@@ -32,7 +32,7 @@ export function ManualWeatherScreen({ navigation, route }: ScreenProps<'ManualWe
   const { isRefreshing, refresh } = useWeatherRefresh();
 
   const lastEntry = snapshot?.source === 'manual' ? snapshot : null;
-  const { control, handleSubmit } = useValidatedForm<WeatherForm>(yupResolver(createWeatherFormSchema(unit, true)), {
+  const { control, handleSubmit } = useValidatedForm<WeatherForm>(createResolver(createWeatherFormSchema(unit, true)), {
     temperature: formatInput(lastEntry && convertFromCelsius(lastEntry.temperatureC, unit)),
     humidity: formatInput(lastEntry && lastEntry.humidityPct),
   });

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { profileFormSchema, readProfileForm, type ProfileForm } from '@domain/pr
 import { DEFAULT_PROFILE, type RoastProfile } from '@domain/profiles/roast-profile';
 import { formatDuration } from '@presentation/base/formatting/format-duration';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
+import { createResolver } from '@presentation/base/forms/create-resolver';
 import { useApp } from '@presentation/base/hooks/app-context';
 import { useProfiles } from '@presentation/base/hooks/use-catalog';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
@@ -33,7 +33,7 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
   const template = profile ?? duplicatedProfile ?? DEFAULT_PROFILE;
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const { control, handleSubmit } = useValidatedForm<ProfileForm>(yupResolver(profileFormSchema), {
+  const { control, handleSubmit } = useValidatedForm<ProfileForm>(createResolver(profileFormSchema), {
     name: duplicatedProfile ? t('profile.copyName', { name: duplicatedProfile.name }) : (profile?.name ?? ''),
     drying: formatInput(template.dryingPct),
     maillard: formatInput(template.maillardPct),

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { logActiveRoast } from '@application/timer/timer-operations';
 import { applyLogForm, createLogFormSchema, getNotesLimit, type LogForm } from '@domain/roast/log-form';
 import type { CompletedRoast } from '@domain/roast/roast-log';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
+import { createResolver } from '@presentation/base/forms/create-resolver';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
 import { useValidatedForm } from '@presentation/base/hooks/use-validated-form';
@@ -29,7 +29,7 @@ export function LogEditor({ log, mode }: { log: CompletedRoast; mode: LogFormMod
   const formatter = useFormatter();
   const unit = useAppStore('settings', (settings) => settings.unit);
   const { control, handleSubmit } = useValidatedForm<LogForm>(
-    yupResolver(createLogFormSchema(log, unit, app.services.clock.getNow)),
+    createResolver(createLogFormSchema(log, unit, app.services.clock.getNow)),
     getLogFormValues(log, mode, unit, formatter),
   );
   const { leave, confirmAndLeave, discardSheet } = useDiscardGuard(control);
