@@ -14,7 +14,7 @@ function getDailyWarmth(epochMs: number): number {
 }
 
 /** Returns 48 hours that start at `current` and are warmest and driest at 14:00. */
-function createHourlyForecast(current: WeatherConditions, now: IsoDateTime): HourlyForecast[] {
+export function createHourlyForecast(current: WeatherConditions, now: IsoDateTime): HourlyForecast[] {
   const firstHourMs = Math.floor(Date.parse(now) / HOUR_MS) * HOUR_MS;
   return Array.from({ length: 48 }, (_, index) => {
     const hourMs = firstHourMs + index * HOUR_MS;
