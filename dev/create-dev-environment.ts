@@ -15,7 +15,7 @@ import { createFakeLocationSource } from './fakes/fake-location-source';
 import { createFakeTipBilling, type FakeTipBilling } from './fakes/fake-tip-billing';
 import { createFakeWeatherSource } from './fakes/fake-weather-source';
 
-export interface PurchaseRequest {
+interface PurchaseRequest {
   product: TipProduct;
   respond: (isConfirmed: boolean) => void;
 }

@@ -14,7 +14,7 @@ interface DevPanelProps {
   children: ReactNode;
 }
 
-/** The app's `Sheet` needs the app's keyboard provider, which the dev tools are outside of. */
+/** The app's `Sheet` needs the app's navigator and keyboard provider, which the dev tools are outside of. */
 export function DevPanel({ title, onClose, children }: DevPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();

@@ -24,7 +24,7 @@ export function createConfig({ testDir, port, serverArguments = '', ...overrides
       locale: 'en-GB',
       timezoneId: 'Europe/Rome',
       actionTimeout: 15_000,
-      launchOptions: { executablePath: findChromiumPath() },
+      launchOptions: { executablePath: findChromiumPath(), args: ['--font-render-hinting=none'] },
     },
     webServer: {
       command: `npm run dev -- --localhost --port ${port} ${serverArguments}`,

@@ -57,6 +57,8 @@ export const WEATHER_CARD_COLORS: Colors = {
   textPrimary: '#FFFFFF',
   textSecondary: '#FFE8D9',
   primary: '#FFD8A3',
+  warning: LIGHT_COLORS.warning,
+  warningContainer: LIGHT_COLORS.warningContainer,
 };
 
 export const PHASE_COLOR_NAMES: Record<Phase, ColorName> = {

@@ -28,8 +28,8 @@ export function CompareLogsScreen({ navigation, route }: ScreenProps<'CompareLog
   const describeLog = (roast: CompletedRoast): string =>
     joinParts(
       roast.batchNumber !== null && `#${roast.batchNumber}`,
-      names.getBeanName(roast),
       formatDate(roast.startedAt),
+      names.getBeanName(roast),
     );
 
   return (

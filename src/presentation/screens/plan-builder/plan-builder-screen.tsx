@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { createPlan, savePlan } from '@application/plans/plan-operations';
 import { findWeightError } from '@domain/input/field-schemas';
 import { readDecimal } from '@domain/input/parse-decimal';
+import { MIN_HISTORY_SAMPLE_COUNT } from '@domain/plan/predict-phase-durations';
 import { DEFAULT_PROFILE, findProfile } from '@domain/profiles/roast-profile';
 import type { WeatherSnapshot } from '@domain/weather/weather-snapshot';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useCurrentSnapshot } from '@presentation/base/hooks/use-current-snapshot';
 import { Button } from '@presentation/base/widgets/buttons/button';
+import { Notice } from '@presentation/base/widgets/feedback/notice';
 import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { Screen } from '@presentation/base/widgets/layout/screen';
 import { RowGroup } from '@presentation/base/widgets/lists/row-group';
@@ -19,7 +21,7 @@ import type { ScreenProps } from '@presentation/navigation/routes';
 
 import { BaseTimeRow } from './components/base-time-row';
 import { ChargeWeightRow } from './components/charge-weight-row';
-import { PlanBasisControl } from './components/plan-basis-control';
+import { HistorySwitchRow } from './components/history-switch-row';
 import { PlanPreview } from './components/plan-preview';
 import { ProfileSelector } from './components/profile-selector';
 import { usePlanTimes } from './hooks/use-plan-times';
@@ -32,10 +34,11 @@ function PlanBuilder({
   const { profileId = null, beanId, chargeWeightG = null, baseTotalSec, repeatedLogId = null } = route.params;
   const { t } = useTranslation();
   const app = useApp();
-  const { formatInput } = useFormatter();
+  const { formatInput, formatDate } = useFormatter();
   const profile = useAppStore('records', ({ profiles }) => findProfile(profiles, profileId) ?? DEFAULT_PROFILE);
   const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId) ?? null);
   const hasActiveRoast = useAppStore('timer', ({ roast }) => roast !== null);
+  const areLogsLoaded = useAppStore('logs', ({ isLoaded }) => isLoaded);
   const [weightText, setWeightText] = useState(formatInput(chargeWeightG));
 
   const weightError = findWeightError(weightText);
@@ -88,6 +91,7 @@ function PlanBuilder({
           onAdd={() => navigation.navigate('BeanForm', { isForPlan: true })}
         />
         <ChargeWeightRow text={weightText} errorCode={weightError} onChangeText={setWeightText} />
+        {suggestion && <HistorySwitchRow suggestion={suggestion} />}
         {times.basis === 'formula' && (
           <BaseTimeRow
             baseTotalSec={selection.baseTotalSec}
@@ -95,12 +99,17 @@ function PlanBuilder({
           />
         )}
       </RowGroup>
+      {repeatedLog && (
+        <Notice
+          icon="repeat"
+          message={t('plan.repeating', { date: formatDate(repeatedLog.startedAt) })}
+          action={{ label: t('plan.stopRepeating'), onPress: () => navigation.setParams({ repeatedLogId: null }) }}
+        />
+      )}
       <PlanPreview selection={selection} times={times} weather={weather} />
-      <PlanBasisControl
-        suggestion={suggestion}
-        repeatedLog={repeatedLog}
-        onStopRepeating={() => navigation.setParams({ repeatedLogId: null })}
-      />
+      {areLogsLoaded && !suggestion && !repeatedLog && (
+        <Caption isCentered>{t('plan.history.unavailable', { minimum: MIN_HISTORY_SAMPLE_COUNT })}</Caption>
+      )}
     </Screen>
   );
 }

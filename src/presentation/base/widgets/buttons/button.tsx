@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@presentation/base/theme/colors';
 import { radii, sizes, spacing } from '@presentation/base/theme/metrics';
@@ -23,14 +23,14 @@ const APPEARANCES = {
   danger: { text: 'onPrimary', background: 'danger' },
 } satisfies Record<string, Appearance>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof APPEARANCES;
-  icon?: IconName;
+  icon?: IconName | undefined;
   isSmall?: boolean;
   isDisabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner in place of the content, at the same size, and ignores presses. */
   isBusy?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
@@ -61,16 +61,20 @@ export function Button({
         border && { borderWidth: 1, borderColor: colors[border] },
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[text]} />}
-      {!isBusy && icon && <Icon name={icon} size={isSmall ? 16 : 20} color={text} />}
+      {icon && (
+        <View style={isBusy && styles.hidden}>
+          <Icon name={icon} size={isSmall ? 16 : 20} color={text} />
+        </View>
+      )}
       <AppText
         variant={isSmall ? 'bodyStrong' : 'header'}
         color={text}
         isCentered
-        style={[styles.label, isSmall ? styles.smallLabel : styles.largeLabel]}
+        style={[styles.label, isSmall ? styles.smallLabel : styles.largeLabel, isBusy && styles.hidden]}
       >
         {label}
       </AppText>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[text]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   small: { minHeight: sizes.touchTarget, gap: 6, paddingHorizontal: spacing.md },
+  hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 17 },
   smallLabel: { fontSize: 14 },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -6,6 +7,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { radii, sizes, spacing } from '@presentation/base/theme/metrics';
 import { THEME_BY_NAME, ThemeContext } from '@presentation/base/theme/theme-context';
 import { Button } from '@presentation/base/widgets/buttons/button';
+import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
+import { Row } from '@presentation/base/widgets/layout/stack';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { Icon, type IconName } from '@presentation/base/widgets/text/icon';
 
@@ -32,6 +35,8 @@ export function hideToast(): void {
 }
 
 function ToastCard({ message, icon = 'checkmark-circle-outline', action }: ToastContent): ReactElement {
+  const { t } = useTranslation();
+
   function runAction(): void {
     hideToast();
     action?.onPress();
@@ -41,14 +46,13 @@ function ToastCard({ message, icon = 'checkmark-circle-outline', action }: Toast
     <ThemeContext value={THEME_BY_NAME.dark}>
       <View style={styles.toast}>
         <Icon name={icon} />
-        <AppText variant="control" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <View style={styles.action}>
-            <Button isSmall label={action.label} onPress={runAction} />
-          </View>
-        )}
+        <Row isFlexible isSpread style={styles.content}>
+          <AppText variant="control" style={styles.message}>
+            {message}
+          </AppText>
+          {action && <Button isSmall label={action.label} onPress={runAction} />}
+        </Row>
+        {action && <IconButton icon="close" color="textSecondary" label={t('common.dismiss')} onPress={hideToast} />}
       </View>
     </ThemeContext>
   );
@@ -72,14 +76,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: THEME_BY_NAME.dark.colors.inputBorder,
     backgroundColor: THEME_BY_NAME.dark.colors.surface,
     boxShadow: '0 8px 24px #00000047',
   },
-  message: { flex: 1 },
-  action: { maxWidth: '50%', marginRight: -spacing.sm },
+  content: { rowGap: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

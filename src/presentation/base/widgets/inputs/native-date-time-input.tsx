@@ -15,7 +15,7 @@ function IosDateTimeInput({ label, value, onChange }: DateTimeInputProps): React
   const { languageTag } = useFormatter();
   return (
     <DateTimePicker
-      aria-label={label}
+      accessibilityLabel={label}
       mode="datetime"
       display="compact"
       locale={languageTag}

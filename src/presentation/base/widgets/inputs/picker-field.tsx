@@ -39,7 +39,7 @@ export function PickerField<Value extends string>({
 
   const picker = (
     <Picker<Value>
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
       onValueChange={(newValue) => onChange(newValue)}
@@ -84,5 +84,12 @@ export function PickerField<Value extends string>({
 const styles = StyleSheet.create({
   value: { flex: 1, fontFamily: fonts.semiBold, fontSize: 16 },
   // Android's screen reader skips a view with an opacity of exactly 0.
-  invisibleOverlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, opacity: 0.01 },
+  invisibleOverlay: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

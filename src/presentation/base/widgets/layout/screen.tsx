@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     ...contentColumn,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
   },
 });

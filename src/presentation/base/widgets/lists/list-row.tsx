@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@presentation/base/theme/metrics';
 import { Touchable } from '@presentation/base/widgets/buttons/touchable';
 import { Row } from '@presentation/base/widgets/layout/stack';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 import { Icon, type IconName } from '@presentation/base/widgets/text/icon';
+
+const SHORT_WORD_WIDTH = 60;
 
 export interface ListRowProps {
   icon?: IconName;
@@ -16,6 +18,8 @@ export interface ListRowProps {
   control?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
+  /** Breaks a title of two short words onto two lines before `control` moves under it. */
+  canTitleWrap?: boolean;
   isDestructive?: boolean;
   onPress?: () => void;
 }
@@ -27,14 +31,16 @@ export function ListRow({
   value,
   control,
   accessory,
+  canTitleWrap,
   isDestructive,
   onPress,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <Row gap="md" style={[styles.row, !control && styles.textRow]}>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Row isFlexible isSpread>
-        <View style={styles.shrinkable}>
+        <View style={[styles.shrinkable, canTitleWrap && { flexGrow: 1, flexBasis: SHORT_WORD_WIDTH * fontScale }]}>
           <AppText color={isDestructive ? 'danger' : 'textPrimary'}>{title}</AppText>
           {subtitle !== undefined && <Caption>{subtitle}</Caption>}
         </View>

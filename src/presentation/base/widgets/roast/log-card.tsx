@@ -40,7 +40,7 @@ export function LogCard({ log, names, onPress }: LogCardProps): ReactElement {
           </AppText>
         </Row>
         <Row gap="md">
-          <Caption style={styles.flexible}>
+          <Caption numberOfLines={2} style={styles.flexible}>
             {joinParts(
               log.batchNumber !== null && `#${log.batchNumber}`,
               formatDay(log.startedAt),

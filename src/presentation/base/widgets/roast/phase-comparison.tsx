@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { clamp, type Range } from '@core/math';
 import { PHASES, type Phase } from '@domain/plan/phase';
 import { calculateSharePct } from '@domain/roast/roast-metrics';
 import { formatDuration, formatSignedDuration } from '@presentation/base/formatting/format-duration';
@@ -14,6 +15,10 @@ import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 
 import { PhaseBar, PhaseDot } from './phase-bar';
 import type { PhaseTimes } from './phase-times';
+
+/** The three value columns have one width, so that they line up across the rows. */
+const COLUMN_WIDTH_SHARE = 0.14;
+const COLUMN_WIDTH_RANGE: Range = { min: 44, max: 80 };
 
 interface LabelledTimes extends PhaseTimes {
   label: string;
@@ -39,8 +44,10 @@ function LabelledBar({
     : ({ variant: 'captionStrong' } as const);
   return (
     <Column gap="xs">
-      <Row isSpread>
-        <AppText {...textProps}>{times.label}</AppText>
+      <Row>
+        <AppText {...textProps} numberOfLines={2} style={styles.barLabel}>
+          {times.label}
+        </AppText>
         <AppText {...textProps} isTabular>
           {formatDuration(times.totalSec)}
         </AppText>
@@ -54,6 +61,8 @@ function LabelledBar({
 function ComparisonRow({ phase, reference, subject }: PhaseComparisonProps & { phase: Phase | null }): ReactElement {
   const { t } = useTranslation();
   const { formatRatio, formatSignedPercent } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const column = { minWidth: clamp(width * COLUMN_WIDTH_SHARE * fontScale, COLUMN_WIDTH_RANGE) };
   const getSec = (times: PhaseTimes): number | null => (phase ? times.durations[`${phase}Sec`] : times.totalSec);
   const subjectSec = getSec(subject);
   const referenceSec = reference && getSec(reference);
@@ -72,15 +81,15 @@ function ComparisonRow({ phase, reference, subject }: PhaseComparisonProps & { p
       </Row>
       <Row gap="xs" style={styles.values}>
         {reference && (
-          <AppText color="textSecondary" isTabular style={styles.time}>
+          <AppText color="textSecondary" isTabular style={[styles.time, column]}>
             {formatDuration(referenceSec)}
           </AppText>
         )}
-        <AppText variant="bodyStrong" isTabular style={styles.time}>
+        <AppText variant="bodyStrong" isTabular style={[styles.time, column]}>
           {formatDuration(subjectSec)}
         </AppText>
         {reference && (
-          <Column style={styles.difference}>
+          <Column style={[styles.difference, column]}>
             {differenceSec !== null && (
               <AppText variant="captionStrong" isTabular>
                 {formatSignedDuration(differenceSec)}
@@ -113,8 +122,9 @@ export function PhaseComparison({ reference, subject }: PhaseComparisonProps): R
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
+  barLabel: { flex: 1 },
   row: { minHeight: 52, paddingVertical: spacing.sm, columnGap: 0 },
-  values: { marginLeft: 'auto' },
-  time: { minWidth: 44, textAlign: 'right' },
-  difference: { minWidth: 46, alignItems: 'flex-end' },
+  values: { flexGrow: 1, maxWidth: '100%', justifyContent: 'flex-end' },
+  time: { textAlign: 'right' },
+  difference: { alignItems: 'flex-end' },
 });

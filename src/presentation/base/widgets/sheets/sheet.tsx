@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
@@ -24,10 +25,11 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, hasOwnScroll, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, hasOwnScroll, footer, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -35,6 +37,9 @@ export function Sheet({ title, onClose, hasOwnScroll, footer, children }: SheetP
     Keyboard.dismiss();
     offset.set(withTiming(0, { duration: TRANSITION_MS }));
   }, [offset]);
+
+  // A Modal is a window of its own, and would cover a Timer that a notification opens over this screen.
+  if (!isFocused) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>

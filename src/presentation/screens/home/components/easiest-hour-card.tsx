@@ -52,7 +52,7 @@ export function EasiestHourCard({ hourly }: { hourly: readonly HourlyForecast[] 
     );
   const getBarColor = (hour: RoastingHour): string => {
     if (hour === easiestHour) return colors.primary;
-    return hour === selectedHour ? colors.textSecondary : `${colors.inputBorder}55`;
+    return hour === selectedHour ? colors.textSecondary : `${colors.phaseMaillard}4D`;
   };
 
   return (

@@ -50,11 +50,11 @@ export function SavedPlanCard({ plan }: { plan: PlannedRoast }): ReactElement {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
-        <Caption>
+        <Caption numberOfLines={2}>
           {joinParts(
-            names.getProfileName(plan),
             formatDuration(getPlannedTimes(plan).totalSec),
             plan.chargeWeightG !== null && formatWeight(plan.chargeWeightG),
+            names.getProfileName(plan),
           )}
         </Caption>
       </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BUILT_IN_PROFILES } from '@domain/profiles/roast-profile';
 import type { Language } from '@domain/settings/settings';
@@ -15,6 +15,9 @@ import { IconDisc, type IconName } from '@presentation/base/widgets/text/icon';
 import { LANGUAGE_NAMES } from '@presentation/i18n/get-i18n';
 import { useAppNavigation } from '@presentation/navigation/routes';
 
+/** On a narrower screen, the icon stands above the text. */
+const MIN_WIDTH_WITH_ICON_BESIDE = 375;
+
 interface TileProps {
   icon: IconName;
   title: string;
@@ -23,10 +26,11 @@ interface TileProps {
 }
 
 function Tile({ icon, title, summary, onPress }: TileProps): ReactElement {
+  const isIconBeside = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON_BESIDE;
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, isIconBeside && styles.horizontalTile]}>
       <IconDisc name={icon} />
-      <Column isFlexible>
+      <Column isFlexible={isIconBeside}>
         <AppText variant="bodyStrong">{title}</AppText>
         <Caption>{summary}</Caption>
       </Column>
@@ -44,7 +48,7 @@ export function ShortcutTiles(): ReactElement {
   const logSummary = logCount === 0 ? t('home.noLogs') : t('roast.count', { count: logCount ?? 0 });
 
   return (
-    <Grid minColumnWidth={164}>
+    <Grid minColumnWidth={138}>
       <Tile
         icon="journal-outline"
         title={t('logs.title')}
@@ -74,12 +78,6 @@ export function ShortcutTiles(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
+  tile: { flexGrow: 1, gap: 10, padding: spacing.md, paddingRight: spacing.xs },
+  horizontalTile: { flexDirection: 'row', alignItems: 'center' },
 });

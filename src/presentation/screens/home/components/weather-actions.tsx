@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocationFailure, useWeatherRefresh } from '@presentation/base/hooks/use-weather-refresh';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { Row } from '@presentation/base/widgets/layout/stack';
 import { useAppNavigation } from '@presentation/navigation/routes';
 
+/** On a narrower screen, the buttons fit side by side only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 390;
+
 export function WeatherActions({ refreshVariant }: { refreshVariant: 'tonal' | 'outlined' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isRefreshing, refresh } = useWeatherRefresh();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
 
   async function refreshOrEnterManually(): Promise<void> {
     const failure = await refresh();
@@ -25,7 +29,7 @@ export function WeatherActions({ refreshVariant }: { refreshVariant: 'tonal' | '
         <Button
           isSmall
           variant={refreshVariant}
-          icon="refresh"
+          icon={hasIcons ? 'refresh' : undefined}
           label={t('weather.refresh')}
           isBusy={isRefreshing}
           onPress={() => void refreshOrEnterManually()}
@@ -35,7 +39,7 @@ export function WeatherActions({ refreshVariant }: { refreshVariant: 'tonal' | '
         <Button
           isSmall
           variant="outlined"
-          icon="create-outline"
+          icon={hasIcons ? 'create-outline' : undefined}
           label={t('weather.enterManually')}
           onPress={() => navigation.navigate('ManualWeather', {})}
         />

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { calculateDifficultyIndex } from '@domain/plan/difficulty';
 import { countCalendarDays } from '@domain/time/iso-date-time';
@@ -44,10 +44,37 @@ function SnapshotOrigin({ snapshot }: SnapshotProps): ReactElement {
   );
 }
 
+const MAX_TEMPERATURE_FONT_SIZE = 58;
+/** The margins, the card's padding and the gauge. */
+const WIDTH_BESIDE_TEMPERATURE = 176;
+/** In em: the widest digit, and the unit at half size. */
+const DIGIT_WIDTH_EM = 0.6;
+const UNIT_WIDTH_EM = 0.8;
+
+/** The font shrinks for a long value on a narrow screen, so that the unit stays on its line. */
+function Temperature({ temperatureC }: { temperatureC: number }): ReactElement {
+  const { formatNumber } = useFormatter();
+  const { width } = useWindowDimensions();
+  const unit = useAppStore('settings', (settings) => settings.unit);
+  const text = formatNumber(convertFromCelsius(temperatureC, unit));
+  const fittedSize = (width - WIDTH_BESIDE_TEMPERATURE) / (text.length * DIGIT_WIDTH_EM + UNIT_WIDTH_EM);
+  const fontSize = Math.min(MAX_TEMPERATURE_FONT_SIZE, fittedSize);
+
+  return (
+    <AppText variant="figure" allowFontScaling={false} style={[styles.temperature, { fontSize }]}>
+      {text}
+      <AppText
+        variant="title"
+        allowFontScaling={false}
+        style={[styles.temperature, { fontSize: fontSize / 2 }]}
+      >{`\u00a0°${unit}`}</AppText>
+    </AppText>
+  );
+}
+
 export function WeatherCard({ snapshot }: SnapshotProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent } = useFormatter();
-  const unit = useAppStore('settings', (settings) => settings.unit);
+  const { formatPercent } = useFormatter();
 
   return (
     <ThemeContext value={THEME_BY_NAME.weatherCard}>
@@ -55,10 +82,7 @@ export function WeatherCard({ snapshot }: SnapshotProps): ReactElement {
         <Row>
           <Column isFlexible>
             <SnapshotOrigin snapshot={snapshot} />
-            <AppText variant="figure" maxFontSizeMultiplier={1} style={styles.temperature}>
-              {formatNumber(convertFromCelsius(snapshot.temperatureC, unit))}
-              <AppText variant="title" maxFontSizeMultiplier={1} style={styles.unit}>{`\u00a0°${unit}`}</AppText>
-            </AppText>
+            <Temperature temperatureC={snapshot.temperatureC} />
             <Row gap="xs">
               <Icon name="water" size={15} color="textPrimary" />
               <AppText variant="bodyStrong" style={styles.shrinkable}>
@@ -80,6 +104,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.largeCard, padding: spacing.lg, gap: spacing.md },
   origin: { rowGap: 2 },
   shrinkable: { flexShrink: 1 },
-  temperature: { fontSize: 52, lineHeight: 66 },
-  unit: { lineHeight: 66 },
+  temperature: { lineHeight: 70 },
 });

@@ -7,7 +7,7 @@ import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { TextField } from '@presentation/base/widgets/inputs/text-field';
 import { Grid } from '@presentation/base/widgets/layout/grid';
 import { Section } from '@presentation/base/widgets/layout/section';
-import { Caption } from '@presentation/base/widgets/text/app-text';
+import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 
 export function WeightFields({ control }: { control: Control<LogForm> }): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +21,10 @@ export function WeightFields({ control }: { control: Control<LogForm> }): ReactE
         <TextField control={control} name="chargeWeight" kind="decimal" label={t('roast.chargeWeight')} unit="g" />
         <TextField control={control} name="endWeight" kind="decimal" label={t('roast.endWeight')} unit="g" />
       </Grid>
-      <Caption>
-        {lossPct === null ? t('logForm.weighLater') : `${t('roast.weightLoss')}: ${formatRatio(lossPct)}`}
-      </Caption>
+      {endWeight === '' && <Caption>{t('logForm.weighLater')}</Caption>}
+      {lossPct !== null && (
+        <AppText variant="bodyStrong">{`${t('roast.weightLoss')}: ${formatRatio(lossPct)}`}</AppText>
+      )}
     </Section>
   );
 }

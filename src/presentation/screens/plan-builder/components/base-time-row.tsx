@@ -41,7 +41,7 @@ export function BaseTimeRow({ baseTotalSec, onChange }: BaseTimeRowProps): React
       />
     </Row>
   );
-  return <ListRow icon="timer-outline" title={t('profile.baseTime')} control={stepper} />;
+  return <ListRow canTitleWrap icon="timer-outline" title={t('profile.baseTime')} control={stepper} />;
 }
 
 const styles = StyleSheet.create({

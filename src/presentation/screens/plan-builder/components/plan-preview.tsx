@@ -12,6 +12,7 @@ import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { joinParts } from '@presentation/base/formatting/join-parts';
 import { useNow } from '@presentation/base/hooks/use-now';
 import { spacing } from '@presentation/base/theme/metrics';
+import { TEXT_STYLES } from '@presentation/base/theme/typography';
 import { Card } from '@presentation/base/widgets/cards/card';
 import { Notice } from '@presentation/base/widgets/feedback/notice';
 import { Section } from '@presentation/base/widgets/layout/section';
@@ -39,7 +40,9 @@ function PhaseRow({ phase, selection, times, weather }: PlanPreviewProps & { pha
 
   return (
     <Row accessible gap="md" style={styles.phaseRow}>
-      <PhaseDot phase={phase} />
+      <Row style={styles.dot}>
+        <PhaseDot phase={phase} />
+      </Row>
       <Column isFlexible>
         <Row isSpread>
           <AppText variant="bodyStrong">{t(`phase.${phase}`)}</AppText>
@@ -95,5 +98,6 @@ export function PlanPreview(props: PlanPreviewProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  phaseRow: { paddingVertical: spacing.sm },
+  phaseRow: { alignItems: 'flex-start', paddingVertical: spacing.sm },
+  dot: { height: TEXT_STYLES.header.lineHeight },
 });

@@ -6,7 +6,6 @@ import { WARNING_LEAD_SEC } from '@domain/roast/phase-alerts';
 import { getPhaseEndSec } from '@domain/roast/phase-progress';
 import type { PlannedRoast } from '@domain/roast/roast-log';
 import { formatDuration } from '@presentation/base/formatting/format-duration';
-import { joinParts } from '@presentation/base/formatting/join-parts';
 import { TIMER_COLORS } from '@presentation/base/theme/colors';
 import { spacing } from '@presentation/base/theme/metrics';
 import { getPlannedTimes } from '@presentation/base/widgets/roast/phase-times';
@@ -50,7 +49,6 @@ function TimePill({
 export function RemainingTime({ roast }: { roast: PlannedRoast }): ReactElement {
   const { t } = useTranslation();
   const remainingSec = getPhaseEndSec(roast) - useElapsedSec();
-  const pausedLabel = roast.state === 'paused' && t('timer.paused');
 
   if (roast.state === 'planned') {
     return (
@@ -58,19 +56,13 @@ export function RemainingTime({ roast }: { roast: PlannedRoast }): ReactElement 
     );
   }
   if (remainingSec <= 0) {
-    return (
-      <TimePill
-        status="over"
-        time={`+${formatDuration(Math.abs(remainingSec))}`}
-        word={joinParts(t('timer.over'), pausedLabel)}
-      />
-    );
+    return <TimePill status="over" time={`+${formatDuration(Math.abs(remainingSec))}`} word={t('timer.over')} />;
   }
   return (
     <TimePill
       status={remainingSec <= WARNING_LEAD_SEC ? 'ending' : 'onTime'}
       time={formatDuration(remainingSec)}
-      word={joinParts(t('timer.left'), pausedLabel)}
+      word={t('timer.left')}
     />
   );
 }

@@ -7,6 +7,7 @@ import { getCurrentPhase } from '@domain/roast/phase-progress';
 import type { PlannedRoast } from '@domain/roast/roast-log';
 import { formatDuration } from '@presentation/base/formatting/format-duration';
 import { PHASE_COLOR_NAMES } from '@presentation/base/theme/colors';
+import { spacing } from '@presentation/base/theme/metrics';
 
 import { useElapsedSec } from '../hooks/use-elapsed-sec';
 import { ReadoutScaleContext, ReadoutText } from './readout-text';
@@ -21,7 +22,7 @@ const READOUT_HEIGHT = Object.values(SLOT_HEIGHTS).reduce((sum, height) => sum +
 const SURROUNDING_HEIGHT = 376;
 const MAX_SCALE = 1.7;
 
-const ELAPSED_FONT_SIZE = 124;
+const ELAPSED_FONT_SIZE = 120;
 /** The length of `00:00`. A longer time gets a smaller font. */
 const FULL_SIZE_LENGTH = 5;
 
@@ -52,7 +53,7 @@ export function TimerReadout({ roast }: { roast: PlannedRoast }): ReactElement {
   return (
     <ReadoutScaleContext value={scale}>
       <View style={styles.readout}>
-        <View style={[styles.slot, { height: SLOT_HEIGHTS.phase * scale }]}>
+        <View style={[styles.slot, styles.phaseSlot, { height: SLOT_HEIGHTS.phase * scale }]}>
           <ReadoutText
             role="heading"
             size={28}
@@ -60,6 +61,7 @@ export function TimerReadout({ roast }: { roast: PlannedRoast }): ReactElement {
           >
             {roast.state === 'planned' ? t('timer.ready') : t(`phase.${phase}`)}
           </ReadoutText>
+          {roast.state === 'paused' && <ReadoutText size={28}>{t('timer.paused')}</ReadoutText>}
         </View>
         <View style={[styles.slot, { height: SLOT_HEIGHTS.elapsed * scale }]}>
           <ElapsedTime isPaused={roast.state === 'paused'} />
@@ -78,6 +80,7 @@ export function TimerReadout({ roast }: { roast: PlannedRoast }): ReactElement {
 const styles = StyleSheet.create({
   readout: { flex: 1, justifyContent: 'center' },
   slot: { alignItems: 'center', justifyContent: 'center' },
+  phaseSlot: { flexDirection: 'row', gap: spacing.lg },
   // The line box is taller than its slot. Positioned absolutely, it is centered and not clipped to the slot.
-  elapsed: { position: 'absolute', letterSpacing: -3 },
+  elapsed: { position: 'absolute', letterSpacing: 0 },
 });

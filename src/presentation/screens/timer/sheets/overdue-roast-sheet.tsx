@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,14 +14,13 @@ export function OverdueRoastSheet(): ReactElement | null {
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
   const isOverdue = useAppStore(
     'timer',
     ({ roast, elapsedSec }) => roast !== null && elapsedSec > MAX_PLAUSIBLE_ROAST_SEC,
   );
   const isLogging = useAppStore('settings', (settings) => settings.loggingEnabled);
   const [isDismissed, setIsDismissed] = useState(false);
-  if (!isOverdue || isDismissed || !isFocused) return null;
+  if (!isOverdue || isDismissed) return null;
 
   return (
     <Sheet
