@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { applyImport, previewImport } from '@application/transfer/import-operations';
@@ -21,6 +21,15 @@ export function useImportFlow(): ImportFlow {
   const { t } = useTranslation();
   const app = useApp();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
+  const isBusyRef = useRef(false);
+
+  /** Ignores a second tap: the system allows one picker at a time, and two imports at once would duplicate beans. */
+  async function runExclusively(task: () => Promise<void>): Promise<void> {
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
+    await task();
+    isBusyRef.current = false;
+  }
 
   async function chooseFiles(): Promise<void> {
     const files = await app.services.filePicker.pickFiles();
@@ -38,5 +47,9 @@ export function useImportFlow(): ImportFlow {
     setStep({ name: result.ok ? 'done' : 'interrupted', preview });
   }
 
-  return { step, chooseFiles, confirmImport };
+  return {
+    step,
+    chooseFiles: () => runExclusively(chooseFiles),
+    confirmImport: (preview) => runExclusively(() => confirmImport(preview)),
+  };
 }

@@ -36,6 +36,8 @@ export function useTimerTransitions(roast: PlannedRoast): TimerTransitions {
   }
 
   function finishRoast(): void {
+    // A second tap can arrive while the screen is closing.
+    if (!navigation.isFocused()) return;
     void stopTimer(app, 'finished');
     if (isLogging()) {
       navigation.replace('LogForm', { mode: 'entry', logId: roast.id });
