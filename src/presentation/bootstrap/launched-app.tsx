@@ -11,6 +11,7 @@ import { PhaseNotificationScheduler } from './phase-notification-scheduler';
 
 export function LaunchedApp(): ReactElement {
   const app = useApp();
+  const { device, lifecycle } = app.services;
   const language = useAppStore('settings', (settings) => settings.language);
   const theme = useAppStore('settings', (settings) => settings.theme);
   const unit = useAppStore('settings', (settings) => settings.unit);
@@ -18,7 +19,7 @@ export function LaunchedApp(): ReactElement {
   useEffect(() => runBackgroundTasks(app), [app]);
 
   return (
-    <AppearanceProvider language={language} theme={theme} unit={unit} device={app.services.device}>
+    <AppearanceProvider language={language} theme={theme} unit={unit} device={device} lifecycle={lifecycle}>
       <ErrorBoundary>
         <AppNavigator />
       </ErrorBoundary>
