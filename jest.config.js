@@ -35,6 +35,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/setup/time-zone.js',
   testTimeout: 60_000,
-  collectCoverageFrom: ['src/**/*.{ts,tsx}', '!**/__tests__/**'],
+  // The React Compiler skips some instrumented components, so src/presentation runs uninstrumented, as it ships.
+  collectCoverageFrom: ['src/{core,domain,application,infrastructure}/**/*.ts', '!**/__tests__/**', '!**/*.d.ts'],
   coverageReporters: ['text-summary', 'json-summary'],
 };

@@ -52,6 +52,18 @@ describe('startTimer', () => {
     expect(getRecords(app, 'plans')).toEqual([]);
   });
 
+  it('remembers the profile, bean and charge weight for the next plan', async () => {
+    const { app } = await createTestApp();
+
+    await startTimer(app, buildPlannedRoast({ profileId: 'dark', beanId: 'bean-1', chargeWeightG: 250 }));
+
+    expect(app.stores.settings.getState()).toMatchObject({
+      lastProfileId: 'dark',
+      lastBeanId: 'bean-1',
+      lastChargeWeightG: 250,
+    });
+  });
+
   it('takes the next batch number', async () => {
     const { app } = await startTestRoast({ logs: buildCompletedRoasts(3) });
 
