@@ -1,9 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@presentation/base/widgets/sheets/confirm-sheet';
+import { useAppNavigation } from '@presentation/navigation/routes';
 
 type Action = () => void;
 
@@ -19,7 +20,8 @@ export interface DiscardGuard {
 /** Asks before any navigation that would drop the unsaved changes of a form. */
 export function useDiscardGuard<Form extends FieldValues>(control: Control<Form>): DiscardGuard {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
+  const routeKey = useRoute().key;
   const { isDirty } = useFormState({ control });
   const [pending, setPending] = useState<{ action: Action } | null>(null);
   const isLeavingRef = useRef(false);
@@ -30,10 +32,18 @@ export function useDiscardGuard<Form extends FieldValues>(control: Control<Form>
     action();
   }
 
+  /** An alert can open the Timer over the form, so the screens above it close for the question to be seen. */
+  function showFormAndAsk(action: Action): void {
+    const { index, routes } = navigation.getState();
+    const coveringScreenCount = index - routes.findIndex(({ key }) => key === routeKey);
+    if (coveringScreenCount > 0) navigation.pop(coveringScreenCount);
+    setPending({ action });
+  }
+
   usePreventRemove(isDirty, ({ data }) => {
     const action = (): void => navigation.dispatch(data.action);
     if (isLeavingRef.current) action();
-    else setPending({ action });
+    else showFormAndAsk(action);
   });
 
   return {

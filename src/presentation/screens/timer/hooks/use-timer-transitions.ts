@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { usePreventRemoveContext, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RESUME_WINDOW_MS, resumeFinishedRoast, startTimer, stopTimer } from '@application/timer/timer-operations';
@@ -15,20 +15,18 @@ export function useTimerTransitions(roast: PlannedRoast): TimerTransitions {
   const app = useApp();
   const navigation = useAppNavigation();
   const timerRouteKey = useRoute().key;
+  const { preventedRoutes } = usePreventRemoveContext();
   const isLogging = (): boolean => app.stores.settings.getState().loggingEnabled;
 
   function startRoast(): void {
     hideToast();
     void startTimer(app, roast);
-    // Going back from a running roast leads Home, not to the plan. The keys keep both screens mounted.
-    const homeRouteKey = navigation.getState().routes[0]?.key ?? 'Home';
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'Home', key: homeRouteKey },
-        { name: 'Timer', key: timerRouteKey },
-      ],
-    });
+    // Going back from a running roast leads Home or to an unsaved form, not to the plan. The keys keep them mounted.
+    const keptRoutes = navigation
+      .getState()
+      .routes.filter(({ name, key }) => name === 'Home' || key in preventedRoutes)
+      .map(({ name, key, params }) => ({ name, key, params }));
+    navigation.reset({ index: keptRoutes.length, routes: [...keptRoutes, { name: 'Timer', key: timerRouteKey }] });
   }
 
   async function resumeRoast(): Promise<void> {
