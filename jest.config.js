@@ -7,6 +7,8 @@ const moduleNameMapper = Object.fromEntries(
   ]),
 );
 
+const COVERAGE_MINIMUMS = { statements: 99, branches: 97, functions: 99, lines: 99 };
+
 function createProject(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
   return {
@@ -37,5 +39,11 @@ module.exports = {
   testTimeout: 60_000,
   // The React Compiler skips some instrumented components, so src/presentation runs uninstrumented, as it ships.
   collectCoverageFrom: ['src/{core,domain,application,infrastructure}/**/*.ts', '!**/__tests__/**', '!**/*.d.ts'],
+  coverageThreshold: {
+    './src/core/': COVERAGE_MINIMUMS,
+    './src/domain/': COVERAGE_MINIMUMS,
+    './src/application/': COVERAGE_MINIMUMS,
+    './src/infrastructure/': COVERAGE_MINIMUMS,
+  },
   coverageReporters: ['text-summary', 'json-summary'],
 };
