@@ -12,7 +12,7 @@ import type { Services } from './services';
 /** The collections that are small enough to load before the first screen. */
 export type SmallCollectionName = 'beans' | 'profiles' | 'plans' | 'snapshots' | 'tips';
 
-export type RecordsState = { [Name in SmallCollectionName]: readonly RecordTypes[Name][] };
+type RecordsState = { [Name in SmallCollectionName]: readonly RecordTypes[Name][] };
 
 interface LogsState {
   /** Newest first. */

@@ -17,7 +17,7 @@ export type FileCause =
   | 'noDrop'
   | 'noDate';
 
-export type ImportCause = FileCause | 'invalidRecord';
+type ImportCause = FileCause | 'invalidRecord';
 
 export interface ImportProblem {
   fileName: string;
