@@ -48,14 +48,13 @@ const STEPS = [
 
 /** Runs in the page. Clicks `button` and resolves to the milliseconds until a frame with `text` has been painted. */
 async function measureTap(button, text) {
-  const waitForPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
   const startMs = performance.now();
   button.click();
-  for (;;) {
-    await waitForPaint();
-    const durationMs = performance.now() - startMs;
-    if (document.body.innerText.toLowerCase().includes(text.toLowerCase())) return durationMs;
-  }
+  do await new Promise(requestAnimationFrame);
+  while (!document.body.innerText.toLowerCase().includes(text.toLowerCase()));
+  // A task queued during an animation frame runs after that frame's paint.
+  await new Promise((resolve) => setTimeout(resolve));
+  return performance.now() - startMs;
 }
 
 test(`time from tap to painted screen with ${LOG_COUNT} logs`, async ({ app, page, context }) => {

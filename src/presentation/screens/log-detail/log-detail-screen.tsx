@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteLog } from '@application/logs/log-operations';
 import { hasPlan } from '@domain/roast/roast-log';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
+import { useIsFirstPaint } from '@presentation/base/hooks/use-is-first-paint';
 import { useLog } from '@presentation/base/hooks/use-log';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
@@ -24,6 +25,7 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
   const { logId, isJustRoasted = false } = route.params;
   const { t } = useTranslation();
   const app = useApp();
+  const isFirstPaint = useIsFirstPaint();
   const log = useLog(logId);
   const hasOtherLogs = useAppStore('logs', ({ logs }) => logs.length > 1);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -70,7 +72,7 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
         )}
       </Section>
       <LogNotes log={log} />
-      <LogFacts log={log} />
+      {!isFirstPaint && <LogFacts log={log} />}
       {isConfirmingDelete && (
         <ConfirmSheet
           title={t('log.delete.title')}

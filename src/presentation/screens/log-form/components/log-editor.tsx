@@ -10,6 +10,7 @@ import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { createResolver } from '@presentation/base/forms/create-resolver';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
+import { useIsFirstPaint } from '@presentation/base/hooks/use-is-first-paint';
 import { useValidatedForm } from '@presentation/base/hooks/use-validated-form';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { Screen } from '@presentation/base/widgets/layout/screen';
@@ -26,6 +27,7 @@ export function LogEditor({ log, mode }: { log: CompletedRoast; mode: LogFormMod
   const { t } = useTranslation();
   const app = useApp();
   const navigation = useAppNavigation();
+  const isFirstPaint = useIsFirstPaint();
   const formatter = useFormatter();
   const unit = useAppStore('settings', (settings) => settings.unit);
   const { control, handleSubmit } = useValidatedForm<LogForm>(
@@ -61,8 +63,8 @@ export function LogEditor({ log, mode }: { log: CompletedRoast; mode: LogFormMod
       {isDropUnknown(mode) && eventTimeFields}
       <WeightFields control={control} />
       <OutcomeFields control={control} notesLimit={getNotesLimit(log)} />
-      {!isDropUnknown(mode) && eventTimeFields}
-      {mode !== 'add' && detailFields}
+      {!isFirstPaint && !isDropUnknown(mode) && eventTimeFields}
+      {!isFirstPaint && mode !== 'add' && detailFields}
       {discardSheet}
     </Screen>
   );

@@ -9,11 +9,15 @@ import type { CompletedRoast } from '@domain/roast/roast-log';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { joinParts } from '@presentation/base/formatting/join-parts';
 import type { DisplayedLogNames } from '@presentation/base/hooks/use-catalog';
+import { useIsFirstPaint } from '@presentation/base/hooks/use-is-first-paint';
 import { spacing } from '@presentation/base/theme/metrics';
 import { SectionLabel } from '@presentation/base/widgets/layout/section';
 import { CardList } from '@presentation/base/widgets/lists/card-list';
 import { LogCard } from '@presentation/base/widgets/roast/log-card';
 import { WeatherAttribution } from '@presentation/base/widgets/roast/weather-attribution';
+
+/** About one screenful on a phone. */
+const FIRST_PAINT_ITEM_COUNT = 7;
 
 interface LogListProps {
   logs: readonly CompletedRoast[];
@@ -30,6 +34,8 @@ function MonthLabel({ monthStartsAt, logCount }: MonthHeader): ReactElement {
 }
 
 export function LogList({ logs, filter, names, onOpen }: LogListProps): ReactElement {
+  const isFirstPaint = useIsFirstPaint();
+  const items = groupLogsByMonth(logs);
   const listRef = useRef<FlashListRef<LogListItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
 
@@ -37,7 +43,7 @@ export function LogList({ logs, filter, names, onOpen }: LogListProps): ReactEle
     <>
       <CardList
         ref={listRef}
-        data={groupLogsByMonth(logs)}
+        data={isFirstPaint ? items.slice(0, FIRST_PAINT_ITEM_COUNT) : items}
         keyExtractor={(item) => (isMonthHeader(item) ? item.monthStartsAt : item.id)}
         getItemType={(item) => (isMonthHeader(item) ? 'month' : 'log')}
         renderItem={({ item }) =>
