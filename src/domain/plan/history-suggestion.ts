@@ -5,23 +5,29 @@ import type { WeatherConditions } from '@domain/weather/weather-conditions';
 import { calculateTargetDropSec } from './calculate-roast-plan';
 import type { PhaseDurations } from './phase';
 import type { PlanSelection } from './planned-roast';
-import { HISTORY_WINDOW_SIZE, predictPhaseDurations, type HistoricalRoast } from './predict-phase-durations';
+import { predictPhaseDurations, type HistoricalRoast } from './predict-phase-durations';
 
 export interface HistorySuggestion {
   durations: PhaseDurations;
   sampleCount: number;
 }
 
-/** Returns the most recent finished roasts that have both marks, oldest first. `logs` is newest first. */
+/** Bounds the work per keystroke, with ample room for unusable roasts between the ones that a prediction reads. */
+const MAX_HISTORY_LOG_COUNT = 500;
+
+/**
+ * Returns the most recent of `logs`, which are newest first, as a history that is oldest first. An incomplete
+ * roast stays in it without a Maillard time: it is no sample, but it did warm up the machine for the next roast.
+ */
 function collectHistory(logs: readonly CompletedRoast[]): HistoricalRoast[] {
-  const history: HistoricalRoast[] = [];
-  for (const log of logs) {
-    if (log.state === 'finished' && log.dryEndSec !== null && log.firstCrackSec !== null) {
-      history.push({ ...log, roastedAt: log.startedAt });
-    }
-    if (history.length === HISTORY_WINDOW_SIZE) break;
-  }
-  return history.reverse();
+  return logs
+    .slice(0, MAX_HISTORY_LOG_COUNT)
+    .map((log) => ({
+      ...log,
+      roastedAt: log.startedAt,
+      actualMaillardSec: log.state === 'finished' && log.firstCrackSec !== null ? log.actualMaillardSec : null,
+    }))
+    .reverse();
 }
 
 export function suggestFromHistory(

@@ -56,6 +56,7 @@ function hasSimilarChargeWeight(roast: NextRoast, nextRoast: NextRoast): boolean
 /** Returns the most recent usable roasts of `history`, each weighted by its recency and similarity to `nextRoast`. */
 function collectSamples(history: readonly HistoricalRoast[], nextRoast: NextRoast): Sample[] {
   const isNextStartWarm = isWarmStart(nextRoast, history[history.length - 1]);
+  const hasDevelopmentTimes = history.some(({ actualDevelopmentSec }) => actualDevelopmentSec !== null);
   const samples: Sample[] = [];
   for (let index = history.length - 1; index >= 0 && samples.length < HISTORY_WINDOW_SIZE; index -= 1) {
     const roast = history[index];
@@ -64,7 +65,9 @@ function collectSamples(history: readonly HistoricalRoast[], nextRoast: NextRoas
     const dryingSec = roast.actualDryingSec ?? 0;
     const maillardSec = roast.actualMaillardSec ?? 0;
     const firstCrackSec = dryingSec + maillardSec;
-    const isUsable = dryingSec >= 1 && maillardSec >= 1 && firstCrackSec >= MIN_FIRST_CRACK_SEC;
+    // Where Development is recorded, a roast without it stopped before first crack, part-way through Maillard.
+    const wasAborted = hasDevelopmentTimes && roast.actualDevelopmentSec === null;
+    const isUsable = !wasAborted && dryingSec >= 1 && maillardSec >= 1 && firstCrackSec >= MIN_FIRST_CRACK_SEC;
     if (!isUsable) continue;
 
     const matchCount = [

@@ -1,8 +1,8 @@
 import { DEFAULT_PROFILE } from '@domain/profiles/roast-profile';
 import { buildBean } from '@test/builders/bean';
-import { buildCompletedRoasts } from '@test/builders/roast';
+import { buildCompletedRoast, buildCompletedRoasts } from '@test/builders/roast';
 import { buildSnapshot } from '@test/builders/snapshot';
-import { NOW } from '@test/builders/time';
+import { getTimeAfterSec, NOW } from '@test/builders/time';
 
 import { suggestFromHistory } from '../history-suggestion';
 import { HISTORY_WINDOW_SIZE } from '../predict-phase-durations';
@@ -47,4 +47,17 @@ it('favors roasts of the selected bean over slightly newer ones', () => {
   const beanLogs = buildCompletedRoasts(4, { dryEndSec: 350, beanId: bean.id }).slice(2);
 
   expect(getSuggestion([...otherLogs, ...beanLogs], bean).durations.dryingSec).toBe(350);
+});
+
+it('counts an aborted roast as the warm-up of the next one', () => {
+  const buildLog = (minutesAgo, overrides) =>
+    buildCompletedRoast({ startedAt: getTimeAfterSec(-60 * minutesAgo), ...overrides });
+  const logs = [
+    buildLog(20, { state: 'aborted' }),
+    buildLog(1420, { dryEndSec: 250 }),
+    buildLog(1440, { dryEndSec: 350 }),
+    buildLog(2880, { dryEndSec: 350 }),
+  ];
+
+  expect(getSuggestion(logs).durations.dryingSec).toBe(250);
 });

@@ -43,6 +43,7 @@ describe('usable roasts', () => {
 
   it.each([
     ['a missed dry end', { actualDryingSec: null, actualMaillardSec: null }],
+    ['an abort part-way through Maillard', { actualDryingSec: 250, actualMaillardSec: 40, actualDevelopmentSec: null }],
     ['an abort before first crack', { actualDryingSec: 250, actualMaillardSec: null, actualDevelopmentSec: null }],
     ['a double tap', { actualDryingSec: 250, actualMaillardSec: 0 }],
     ['a first crack within the first minute', { actualDryingSec: 4, actualMaillardSec: 3 }],
@@ -50,8 +51,8 @@ describe('usable roasts', () => {
     expect(predictPhaseDurations(buildHistory(FAST, FAST, unusableRoast), NEXT_ROAST)).toBeNull();
   });
 
-  it('counts a roast that was aborted after first crack', () => {
-    const history = buildHistory(FAST, FAST, { ...FAST, actualDevelopmentSec: null });
+  it('counts every roast of a log that records no Development', () => {
+    const history = buildHistory(...Array(3).fill({ ...FAST, actualDevelopmentSec: null }));
 
     expect(predictPhaseDurations(history, NEXT_ROAST).sampleCount).toBe(3);
   });
