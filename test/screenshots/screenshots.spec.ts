@@ -7,7 +7,8 @@ const MAX_HIDDEN_HEIGHT = 1000;
 /** Runs in the page. Returns the height of the content that the visible scroll views hide. */
 function measureHiddenHeight() {
   const scrollViews = [...document.querySelectorAll('div')].filter(
-    (element) => getComputedStyle(element).overflowY === 'auto',
+    (element) =>
+      getComputedStyle(element).overflowY === 'auto' && element.checkVisibility({ visibilityProperty: true }),
   );
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { filterLogs, NO_FILTER, type LogFilter } from '@domain/logs/filter-logs';
 import type { CompletedRoast } from '@domain/roast/roast-log';
@@ -19,9 +19,13 @@ import { LogList } from './components/log-list';
 import { NoLogsState } from './components/no-logs-state';
 import { ExportSheet } from './sheets/export-sheet';
 
+/** With larger text, the header has room for the icon only. */
+const MAX_FONT_SCALE_WITH_EXPORT_LABEL = 1.15;
+
 export function LogsScreen({ navigation, route }: ScreenProps<'Logs'>): ReactElement {
   const { beanId = null, comparedLogId } = route.params;
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const names = useLogNames();
   const allLogs = useAppStore('logs', (state) => state.logs);
   const isLoaded = useAppStore('logs', (state) => state.isLoaded);
@@ -50,7 +54,11 @@ export function LogsScreen({ navigation, route }: ScreenProps<'Logs'>): ReactEle
         label={t('logs.addByHand')}
         onPress={() => navigation.navigate('LogForm', { mode: 'add' })}
       />
-      <Button isSmall variant="plain" icon="share-outline" label={t('export.open')} onPress={openExport} />
+      {fontScale > MAX_FONT_SCALE_WITH_EXPORT_LABEL ? (
+        <IconButton icon="share-outline" label={t('export.open')} onPress={openExport} />
+      ) : (
+        <Button isSmall variant="plain" icon="share-outline" label={t('export.open')} onPress={openExport} />
+      )}
     </>
   );
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '@presentation/base/hooks/app-context';
+import { spacing } from '@presentation/base/theme/metrics';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { EmptyState, LoadingState } from '@presentation/base/widgets/feedback/empty-state';
 import { Notice } from '@presentation/base/widgets/feedback/notice';
@@ -51,15 +53,17 @@ export function TipJarScreen(): ReactElement {
                 key={productId}
                 icon={PRODUCT_ICONS[productId]}
                 title={t(`tips.products.${productId}`)}
-                accessory={
-                  <Button
-                    isSmall
-                    variant="tonal"
-                    label={localizedPrice}
-                    accessibilityLabel={`${t(`tips.products.${productId}`)}, ${localizedPrice}`}
-                    isBusy={purchasingProductId === productId}
-                    onPress={() => void purchase(productId)}
-                  />
+                control={
+                  <View style={styles.price}>
+                    <Button
+                      isSmall
+                      variant="tonal"
+                      label={localizedPrice}
+                      accessibilityLabel={`${t(`tips.products.${productId}`)}, ${localizedPrice}`}
+                      isBusy={purchasingProductId === productId}
+                      onPress={() => void purchase(productId)}
+                    />
+                  </View>
                 }
               />
             ))}
@@ -70,3 +74,7 @@ export function TipJarScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  price: { minWidth: 88, paddingVertical: spacing.sm },
+});

@@ -29,6 +29,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       <BareInput
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={1.4}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { CompletedRoast } from '@domain/roast/roast-log';
+import { hasPlan, type CompletedRoast } from '@domain/roast/roast-log';
 import { formatDuration } from '@presentation/base/formatting/format-duration';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { joinParts } from '@presentation/base/formatting/join-parts';
@@ -10,9 +10,10 @@ import type { DisplayedLogNames } from '@presentation/base/hooks/use-catalog';
 import { spacing } from '@presentation/base/theme/metrics';
 import { Card } from '@presentation/base/widgets/cards/card';
 import { Column, Row } from '@presentation/base/widgets/layout/stack';
+import { TextWithAside } from '@presentation/base/widgets/layout/text-with-aside';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 
-import { getActualTimes } from './phase-times';
+import { getActualTimes, getPlannedTimes } from './phase-times';
 import { PhaseBar } from './phase-bar';
 import { RatingStars } from './rating-stars';
 
@@ -22,11 +23,22 @@ interface LogCardProps {
   onPress: () => void;
 }
 
-export function LogCard({ log, names, onPress }: LogCardProps): ReactElement {
+function Outcome({ log }: Pick<LogCardProps, 'log'>): ReactElement | null {
   const { t } = useTranslation();
+  if (log.state === 'aborted') {
+    return (
+      <AppText variant="captionStrong" color="danger">
+        {t('roast.aborted')}
+      </AppText>
+    );
+  }
+  return log.rating === null ? null : <RatingStars rating={log.rating} />;
+}
+
+export function LogCard({ log, names, onPress }: LogCardProps): ReactElement {
   const { formatDay, formatConditions } = useFormatter();
-  const isAborted = log.state === 'aborted';
-  const plannedSec = (log.plannedDryingSec ?? 0) + (log.plannedMaillardSec ?? 0) + (log.plannedDevelopmentSec ?? 0);
+  // An aborted roast is drawn against its plan, to show how far it got.
+  const scaleSec = log.state === 'aborted' && hasPlan(log) ? getPlannedTimes(log).totalSec : 0;
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -39,25 +51,19 @@ export function LogCard({ log, names, onPress }: LogCardProps): ReactElement {
             {formatDuration(log.totalSec)}
           </AppText>
         </Row>
-        <Row gap="md">
-          <Caption numberOfLines={2} style={styles.flexible}>
+        <TextWithAside aside={<Outcome log={log} />}>
+          <Caption numberOfLines={2}>
             {joinParts(
               log.batchNumber !== null && `#${log.batchNumber}`,
               formatDay(log.startedAt),
               names.getProfileName(log),
             )}
           </Caption>
-          {isAborted && (
-            <AppText variant="captionStrong" color="danger">
-              {t('roast.aborted')}
-            </AppText>
-          )}
-          {!isAborted && log.rating !== null && <RatingStars rating={log.rating} />}
-        </Row>
+        </TextWithAside>
       </Column>
       <Row gap="md">
         <Column isFlexible>
-          <PhaseBar {...getActualTimes(log)} scaleSec={isAborted ? plannedSec : 0} height={8} />
+          <PhaseBar {...getActualTimes(log)} scaleSec={scaleSec} height={8} />
         </Column>
         <Caption style={styles.conditions}>{formatConditions(log.weatherTempC, log.weatherHumidityPct)}</Caption>
       </Row>

@@ -19,6 +19,8 @@ import type { PhaseTimes } from './phase-times';
 /** The three value columns have one width, so that they line up across the rows. */
 const COLUMN_WIDTH_SHARE = 0.14;
 const COLUMN_WIDTH_RANGE: Range = { min: 44, max: 80 };
+/** Lets a time of five characters fit the widest column. */
+const MAX_TIME_FONT_SCALE = 1.7;
 
 interface LabelledTimes extends PhaseTimes {
   label: string;
@@ -81,11 +83,21 @@ function ComparisonRow({ phase, reference, subject }: PhaseComparisonProps & { p
       </Row>
       <Row gap="xs" style={styles.values}>
         {reference && (
-          <AppText color="textSecondary" isTabular style={[styles.time, column]}>
+          <AppText
+            color="textSecondary"
+            isTabular
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+            style={[styles.time, column]}
+          >
             {formatDuration(referenceSec)}
           </AppText>
         )}
-        <AppText variant="bodyStrong" isTabular style={[styles.time, column]}>
+        <AppText
+          variant="bodyStrong"
+          isTabular
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          style={[styles.time, column]}
+        >
           {formatDuration(subjectSec)}
         </AppText>
         {reference && (

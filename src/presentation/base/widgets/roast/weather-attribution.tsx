@@ -15,7 +15,7 @@ export function WeatherAttribution(): ReactElement {
   const { device } = useApp().services;
   return (
     <Touchable role="link" hitSlop={spacing.md} onPress={() => device.openUrl(OPEN_METEO_URL)} style={styles.link}>
-      <Caption isCentered style={styles.text}>
+      <Caption isCentered maxFontSizeMultiplier={1.3} style={styles.text}>
         {t('weather.attribution')}
       </Caption>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_RATING, type CompletedRoast } from '@domain/roast/roast-log';
 import { calculateDevelopmentRatioPct, calculateWeightLossPct } from '@domain/roast/roast-metrics';
@@ -8,6 +8,7 @@ import { formatDuration, NO_VALUE } from '@presentation/base/formatting/format-d
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { spacing } from '@presentation/base/theme/metrics';
 import { Row } from '@presentation/base/widgets/layout/stack';
+import { TextWithAside } from '@presentation/base/widgets/layout/text-with-aside';
 import { RowGroup } from '@presentation/base/widgets/lists/row-group';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 
@@ -37,24 +38,28 @@ export function OutcomeComparison({
   return (
     <RowGroup>
       {rows.map(({ label, format }) => (
-        <Row key={label} accessible gap="xs" style={styles.row}>
-          <AppText variant="control" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText color="textSecondary" isTabular style={styles.value}>
-            {format(reference)}
-          </AppText>
-          <AppText variant="bodyStrong" isTabular style={styles.value}>
-            {format(subject)}
-          </AppText>
-        </Row>
+        <View key={label} accessible style={styles.row}>
+          <TextWithAside
+            aside={
+              <Row>
+                <AppText color="textSecondary" isTabular style={styles.value}>
+                  {format(reference)}
+                </AppText>
+                <AppText variant="bodyStrong" isTabular style={styles.value}>
+                  {format(subject)}
+                </AppText>
+              </Row>
+            }
+          >
+            <AppText variant="control">{label}</AppText>
+          </TextWithAside>
+        </View>
       ))}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: spacing.md },
-  label: { flexGrow: 1, flexBasis: 100 },
-  value: { minWidth: 64, textAlign: 'right' },
+  row: { paddingVertical: spacing.md },
+  value: { minWidth: 60, textAlign: 'right' },
 });

@@ -12,6 +12,7 @@ import { radii } from '@presentation/base/theme/metrics';
 import { THEME_BY_NAME, ThemeContext } from '@presentation/base/theme/theme-context';
 import { Card } from '@presentation/base/widgets/cards/card';
 import { Column } from '@presentation/base/widgets/layout/stack';
+import { TextWithAside } from '@presentation/base/widgets/layout/text-with-aside';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 import { Icon } from '@presentation/base/widgets/text/icon';
 import { useAppNavigation } from '@presentation/navigation/routes';
@@ -37,16 +38,17 @@ export function ActiveRoastCard(): ReactElement | null {
     <ThemeContext value={THEME_BY_NAME.timer}>
       <Card onPress={() => navigation.navigate('Timer')} style={styles.card}>
         <Column isFlexible>
-          <AppText variant="bodyStrong" color={PHASE_COLOR_NAMES[roast.currentPhase]}>
-            {joinParts(
-              roast.state === 'paused' ? t('timer.paused') : t('home.roasting'),
-              t(`phase.${roast.currentPhase}`),
-            )}
-          </AppText>
-          <Caption numberOfLines={1}>{joinParts(names.getBeanName(roast), names.getProfileName(roast))}</Caption>
+          {/* Under another screen, the time would re-render every second unseen. */}
+          <TextWithAside aside={isFocused && <ElapsedTime />}>
+            <AppText variant="bodyStrong" color={PHASE_COLOR_NAMES[roast.currentPhase]}>
+              {joinParts(
+                roast.state === 'paused' ? t('timer.paused') : t('home.roasting'),
+                t(`phase.${roast.currentPhase}`),
+              )}
+            </AppText>
+            <Caption numberOfLines={1}>{joinParts(names.getBeanName(roast), names.getProfileName(roast))}</Caption>
+          </TextWithAside>
         </Column>
-        {/* Under another screen, the time would re-render every second unseen. */}
-        {isFocused && <ElapsedTime />}
         <Icon name="chevron-forward" size={20} />
       </Card>
     </ThemeContext>

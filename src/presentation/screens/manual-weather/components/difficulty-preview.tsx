@@ -7,7 +7,7 @@ import type { TemperatureUnit } from '@domain/weather/weather-conditions';
 import { createWeatherFormSchema, readWeatherForm, type WeatherForm } from '@domain/weather/weather-form';
 import { spacing } from '@presentation/base/theme/metrics';
 import { Card } from '@presentation/base/widgets/cards/card';
-import { Column } from '@presentation/base/widgets/layout/stack';
+import { TextWithAside } from '@presentation/base/widgets/layout/text-with-aside';
 import { DifficultyGauge } from '@presentation/base/widgets/roast/difficulty-gauge';
 import { WeatherEffect } from '@presentation/base/widgets/roast/weather-effect';
 
@@ -25,14 +25,13 @@ export function DifficultyPreview({
 
   return (
     <Card style={styles.card}>
-      <Column isFlexible>
+      <TextWithAside aside={<DifficultyGauge difficultyIndex={calculateDifficultyIndex(conditions)} />}>
         <WeatherEffect conditions={conditions} />
-      </Column>
-      <DifficultyGauge difficultyIndex={calculateDifficultyIndex(conditions)} />
+      </TextWithAside>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
+  card: { marginTop: spacing.xs },
 });

@@ -17,6 +17,7 @@ import { Card } from '@presentation/base/widgets/cards/card';
 import { Notice } from '@presentation/base/widgets/feedback/notice';
 import { Section } from '@presentation/base/widgets/layout/section';
 import { Column, Row } from '@presentation/base/widgets/layout/stack';
+import { TextWithAside } from '@presentation/base/widgets/layout/text-with-aside';
 import { DividedRows } from '@presentation/base/widgets/lists/row-group';
 import { DifficultyGauge } from '@presentation/base/widgets/roast/difficulty-gauge';
 import { PhaseBar, PhaseDot } from '@presentation/base/widgets/roast/phase-bar';
@@ -70,18 +71,17 @@ export function PlanPreview(props: PlanPreviewProps): ReactElement {
     <Section title={joinParts(t('plan.today'), formatConditions(weather.temperatureC, weather.humidityPct))}>
       {isSnapshotStale(weather, now) && <Notice tone="warning" icon="time-outline" message={t('plan.staleWeather')} />}
       <Card style={styles.card}>
-        <Row>
-          <Column isFlexible>
-            <Caption>{t('plan.estimatedTotal')}</Caption>
-            <AppText variant="figure" isTabular>
-              {formatDuration(sumPhaseDurations(durations))}
-            </AppText>
-            <Caption>
-              {t('plan.firstCrackAt', { time: formatDuration(durations.dryingSec + durations.maillardSec) })}
-            </Caption>
-          </Column>
-          <DifficultyGauge difficultyIndex={calculateDifficultyIndex(weather, selection.bean ?? undefined)} />
-        </Row>
+        <TextWithAside
+          aside={<DifficultyGauge difficultyIndex={calculateDifficultyIndex(weather, selection.bean ?? undefined)} />}
+        >
+          <Caption>{t('plan.estimatedTotal')}</Caption>
+          <AppText variant="figure" isTabular>
+            {formatDuration(sumPhaseDurations(durations))}
+          </AppText>
+          <Caption>
+            {t('plan.firstCrackAt', { time: formatDuration(durations.dryingSec + durations.maillardSec) })}
+          </Caption>
+        </TextWithAside>
         <Column gap="xs">
           <PhaseBar durations={durations} height={20} />
           <DividedRows>

@@ -37,7 +37,7 @@ export function MainButton({
       onPress={onPress}
       style={[styles.main, surface]}
     >
-      <AppText variant="title" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="title" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
       </AppText>
       <AppText variant="control" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
