@@ -18,10 +18,11 @@ function createAppDriver(page, t) {
     page,
     t,
     /** Opens the app at `NOW` on storage that holds `records`, plus `rawEntries` of key and text. */
-    async launch({ records = {}, behavior = {}, rawEntries = [] } = {}) {
+    async launch({ records = {}, behavior = {}, rawEntries = [], initScript } = {}) {
       const { entries } = await createSeededStore(records);
       const behaviorText = JSON.stringify({ clockOffsetMs: Date.parse(NOW) - Date.now(), ...behavior });
       await page.addInitScript(seedStorage, [...entries, ...rawEntries, [BEHAVIOR_KEY, behaviorText]]);
+      if (initScript) await page.addInitScript(initScript);
       await page.goto('/');
       await expect(page.getByRole('heading').first()).toBeVisible();
     },

@@ -29,9 +29,9 @@ export function createConfig({ testDir, port, serverArguments = '', ...overrides
     webServer: {
       command: `npm run dev -- --localhost --port ${port} ${serverArguments}`,
       cwd: REPOSITORY_ROOT,
-      env: { EXPO_UNSTABLE_HEADLESS: '1' },
+      // CI turns off file watching, so that a written screenshot does not trigger Fast Refresh.
+      env: { EXPO_UNSTABLE_HEADLESS: '1', CI: '1' },
       url: `${baseURL}/status`,
-      reuseExistingServer: !process.env.CI,
       timeout: 180_000,
     },
     ...overrides,

@@ -4,7 +4,7 @@ const SMALL_PHONE = { width: 320, height: 568 };
 
 export default createConfig({
   testDir: 'test/screenshots',
-  port: 8090,
+  port: 8092,
   projects: [
     { name: 'light', use: { colorScheme: 'light' } },
     { name: 'dark', use: { colorScheme: 'dark' } },

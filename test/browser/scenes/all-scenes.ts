@@ -6,10 +6,10 @@ const TRANSITION_TIMEOUT_MS = 400;
 
 export const SCENES = Object.entries({ ...ROAST_SCENES, ...LIBRARY_SCENES, ...SETTINGS_SCENES });
 
-/** Launches the app, leads it to the state of `scene`, and hides the dev menu's handle and the Fast Refresh badge. */
+/** Launches the app, leads it to the state of `scene`, and hides the dev menu's handle. */
 export async function openScene(app, { steps, ...launchOptions }) {
   await app.launch(launchOptions);
-  await app.page.addStyleTag({ content: '[aria-label="Dev menu"], .__expo_fast_refresh { display: none; }' });
+  await app.page.addStyleTag({ content: '[aria-label="Dev menu"] { display: none; }' });
   await steps?.(app);
   await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
 }

@@ -3,6 +3,7 @@ import { createBlankLog } from '@domain/roast/roast-log';
 import { applyEventTimes } from '@domain/roast/event-times';
 import { NOW } from '@test/builders/time';
 
+import { suspendBatches } from '../page-faults';
 import { buildLongTextRecords, buildSampleRecords, LONG_NAME } from '../seeds';
 
 const records = buildSampleRecords();
@@ -43,6 +44,14 @@ export const LIBRARY_SCENES = {
       await tapInTurn(logsTile, (t) => t('logs.allBeans'))(app);
       await app.choose('Cerrado');
       await app.tap(app.t('export.open'));
+    },
+  },
+  'logs-export-progress-sheet': {
+    records: buildSampleRecords(1200),
+    steps: async (app) => {
+      await tapInTurn(logsTile, (t) => t('export.open'))(app);
+      await suspendBatches(app);
+      await app.tapContaining('CSV');
     },
   },
   'log-add': { records, steps: tapInTurn(logsTile, (t) => t('logs.addByHand')) },

@@ -1,3 +1,4 @@
+import { failStorageListing, failStorageWrites } from '../page-faults';
 import { buildActiveRoast, buildLongTextRecords, buildSampleRecords, buildWeatherRecords } from '../seeds';
 
 const HOUR_SEC = 3600;
@@ -8,19 +9,14 @@ function withRoast(elapsedSec, overrides = {}, records = buildSampleRecords()) {
   return { ...records, activeRoasts: [buildActiveRoast(elapsedSec, overrides)] };
 }
 
-function failStorageWrites({ page }) {
-  return page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('Storage quota exceeded');
-    };
-  });
-}
-
 const longTextRecords = buildLongTextRecords();
 const longTextReferences = { beanId: longTextRecords.beans[0].id, profileId: longTextRecords.profiles[0].id };
 
 /** Each scene has the launch options of `app.launch`, and `steps` that lead to the state it names. */
 export const ROAST_SCENES = {
+  'launch-storage-unavailable': { initScript: failStorageListing },
+  // A snapshot without its hourly list makes Home throw while rendering.
+  'launch-crash': { records: buildWeatherRecords({ hourly: null }) },
   'home-empty': {},
   'home-refreshing': { behavior: { network: 'timeout' }, steps: ({ tap, t }) => tap(t('weather.refresh')) },
   home: { records: buildSampleRecords() },

@@ -1,5 +1,6 @@
 import { buildAlogText } from '@test/builders/artisan-profile';
 
+import { failStorageWrites, suspendBatches } from '../page-faults';
 import { buildSampleRecords } from '../seeds';
 import { tapInTurn } from './library-scenes';
 
@@ -46,5 +47,19 @@ export const SETTINGS_SCENES = {
     steps: createImportSteps({ 'kenya.alog': buildAlogText(), ...BAD_FILES }),
   },
   'import-nothing': { steps: createImportSteps(BAD_FILES) },
+  'import-progress': {
+    steps: async (app) => {
+      await createImportSteps({ 'kenya.alog': buildAlogText() })(app);
+      await suspendBatches(app);
+      await app.tap(app.t('import.confirm'));
+    },
+  },
+  'import-interrupted': {
+    steps: async (app) => {
+      await createImportSteps({ 'kenya.alog': buildAlogText() })(app);
+      await failStorageWrites(app);
+      await app.tap(app.t('import.confirm'));
+    },
+  },
   'import-done': { steps: createImportSteps({ 'kenya.alog': buildAlogText() }, true) },
 };

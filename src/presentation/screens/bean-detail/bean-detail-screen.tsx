@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteBean } from '@application/catalog/catalog-operations';
@@ -7,10 +7,10 @@ import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { joinParts } from '@presentation/base/formatting/join-parts';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { Button } from '@presentation/base/widgets/buttons/button';
+import { DeleteButton } from '@presentation/base/widgets/buttons/delete-button';
 import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
 import { Screen } from '@presentation/base/widgets/layout/screen';
 import { Column } from '@presentation/base/widgets/layout/stack';
-import { ConfirmSheet } from '@presentation/base/widgets/sheets/confirm-sheet';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { PageTitle } from '@presentation/base/widgets/text/page-title';
 import type { ScreenProps } from '@presentation/navigation/routes';
@@ -25,7 +25,6 @@ export function BeanDetailScreen({ navigation, route }: ScreenProps<'BeanDetail'
   const { formatPercent } = useFormatter();
   const openPlanBuilder = useOpenPlanBuilder();
   const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId));
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   // The bean is missing only while the screen closes after its deletion.
   if (!bean) return null;
 
@@ -44,11 +43,11 @@ export function BeanDetailScreen({ navigation, route }: ScreenProps<'BeanDetail'
             label={t('common.edit')}
             onPress={() => navigation.navigate('BeanForm', { beanId })}
           />
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
+          <DeleteButton
+            title={t('bean.delete.title')}
+            message={t('common.deleteKeepsLogs', { name: bean.name })}
+            confirmLabel={t('bean.delete.confirm')}
+            onConfirm={deleteAndLeave}
           />
         </>
       }
@@ -64,15 +63,6 @@ export function BeanDetailScreen({ navigation, route }: ScreenProps<'BeanDetail'
         </AppText>
       </Column>
       <BeanHistory beanId={beanId} />
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          title={t('bean.delete.title')}
-          message={t('common.deleteKeepsLogs', { name: bean.name })}
-          confirmLabel={t('bean.delete.confirm')}
-          onConfirm={deleteAndLeave}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </Screen>
   );
 }

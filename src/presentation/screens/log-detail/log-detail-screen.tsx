@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteLog } from '@application/logs/log-operations';
@@ -7,12 +7,12 @@ import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useIsFirstPaint } from '@presentation/base/hooks/use-is-first-paint';
 import { useLog } from '@presentation/base/hooks/use-log';
 import { Button } from '@presentation/base/widgets/buttons/button';
+import { DeleteButton } from '@presentation/base/widgets/buttons/delete-button';
 import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
 import { MissingLogScreen } from '@presentation/base/widgets/feedback/missing-log-screen';
 import { Screen } from '@presentation/base/widgets/layout/screen';
 import { Section } from '@presentation/base/widgets/layout/section';
 import { PlannedAndActual } from '@presentation/base/widgets/roast/planned-and-actual';
-import { ConfirmSheet } from '@presentation/base/widgets/sheets/confirm-sheet';
 import type { ScreenProps } from '@presentation/navigation/routes';
 
 import { LogFacts } from './components/log-facts';
@@ -28,7 +28,6 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
   const isFirstPaint = useIsFirstPaint();
   const log = useLog(logId);
   const hasOtherLogs = useAppStore('logs', ({ logs }) => logs.length > 1);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!log) return <MissingLogScreen title={t('log.title')} />;
 
   const editLog = (): void => navigation.navigate('LogForm', { mode: 'edit', logId });
@@ -44,11 +43,11 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
       actions={
         <>
           <IconButton icon="create-outline" label={t('common.edit')} onPress={editLog} />
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
+          <DeleteButton
+            title={t('log.delete.title')}
+            message={t('log.delete.message')}
+            confirmLabel={t('log.delete.confirm')}
+            onConfirm={deleteAndLeave}
           />
         </>
       }
@@ -73,15 +72,6 @@ export function LogDetailScreen({ navigation, route }: ScreenProps<'LogDetail'>)
       </Section>
       <LogNotes log={log} />
       {!isFirstPaint && <LogFacts log={log} />}
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          title={t('log.delete.title')}
-          message={t('log.delete.message')}
-          confirmLabel={t('log.delete.confirm')}
-          onConfirm={deleteAndLeave}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteProfile, saveProfile } from '@application/catalog/catalog-operations';
@@ -13,11 +13,10 @@ import { useProfiles } from '@presentation/base/hooks/use-catalog';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
 import { useValidatedForm } from '@presentation/base/hooks/use-validated-form';
 import { Button } from '@presentation/base/widgets/buttons/button';
-import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
+import { DeleteButton } from '@presentation/base/widgets/buttons/delete-button';
 import { TextField } from '@presentation/base/widgets/inputs/text-field';
 import { Screen } from '@presentation/base/widgets/layout/screen';
 import { Section } from '@presentation/base/widgets/layout/section';
-import { ConfirmSheet } from '@presentation/base/widgets/sheets/confirm-sheet';
 import type { ScreenProps } from '@presentation/navigation/routes';
 
 import { RatioPreview } from './components/ratio-preview';
@@ -31,7 +30,6 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
   const profile = profiles.find(({ id }) => id === profileId);
   const duplicatedProfile = profiles.find(({ id }) => id === duplicatedProfileId);
   const template = profile ?? duplicatedProfile ?? DEFAULT_PROFILE;
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   const { control, handleSubmit } = useValidatedForm<ProfileForm>(createResolver(profileFormSchema), {
     name: duplicatedProfile ? t('profile.copyName', { name: duplicatedProfile.name }) : (profile?.name ?? ''),
@@ -59,11 +57,11 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
       title={profileId === null ? t('profile.newTitle') : t('profile.editTitle')}
       actions={
         profile && (
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            label={t('common.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
+          <DeleteButton
+            title={t('profile.delete.title')}
+            message={t('common.deleteKeepsLogs', { name: profile.name })}
+            confirmLabel={t('profile.delete.confirm')}
+            onConfirm={() => deleteAndLeave(profile)}
           />
         )
       }
@@ -84,15 +82,6 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
         ))}
       </Section>
       {discardSheet}
-      {isConfirmingDelete && profile && (
-        <ConfirmSheet
-          title={t('profile.delete.title')}
-          message={t('common.deleteKeepsLogs', { name: profile.name })}
-          confirmLabel={t('profile.delete.confirm')}
-          onConfirm={() => deleteAndLeave(profile)}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         </AppText>
       </Column>
       {children && (
-        <Column gap="sm" style={styles.content}>
+        <Column gap="sm" style={[styles.content, styles.actions]}>
           {children}
         </Column>
       )}
@@ -51,4 +51,5 @@ export function LoadingState({ label }: { label: string }): ReactElement {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.md },
   content: { width: '100%', maxWidth: 340 },
+  actions: { marginTop: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@presentation/base/widgets/text/app-text';
 
 import { Sheet } from './sheet';
 
-interface ConfirmSheetProps {
+export interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmLabel: string;

@@ -12,11 +12,10 @@ import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useLogNames } from '@presentation/base/hooks/use-catalog';
 import { spacing } from '@presentation/base/theme/metrics';
 import { Button } from '@presentation/base/widgets/buttons/button';
-import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
+import { DeleteButton } from '@presentation/base/widgets/buttons/delete-button';
 import { Card } from '@presentation/base/widgets/cards/card';
 import { Row } from '@presentation/base/widgets/layout/stack';
 import { getPlannedTimes } from '@presentation/base/widgets/roast/phase-times';
-import { ConfirmSheet } from '@presentation/base/widgets/sheets/confirm-sheet';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 import { useAppNavigation } from '@presentation/navigation/routes';
 
@@ -30,7 +29,6 @@ export function SavedPlanCard({ plan }: { plan: PlannedRoast }): ReactElement {
   const names = useLogNames();
   const hasActiveRoast = useAppStore('timer', ({ roast }) => roast !== null);
   const [recalculation, setRecalculation] = useState<Recalculation | null>(null);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const name = names.getBeanName(plan);
 
   function openTimer(chosenPlan: PlannedRoast): void {
@@ -59,11 +57,13 @@ export function SavedPlanCard({ plan }: { plan: PlannedRoast }): ReactElement {
         </Caption>
       </View>
       <Row gap="xs" style={styles.actions}>
-        <IconButton
-          icon="trash-outline"
+        <DeleteButton
           color="textSecondary"
           label={t('home.deletePlan.label', { name })}
-          onPress={() => setIsConfirmingDelete(true)}
+          title={t('home.deletePlan.title')}
+          message={t('home.deletePlan.message', { name })}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => void removeRecords(app, 'plans', [plan.id])}
         />
         <Button
           isSmall
@@ -77,15 +77,6 @@ export function SavedPlanCard({ plan }: { plan: PlannedRoast }): ReactElement {
       </Row>
       {recalculation && (
         <RecalculationSheet {...recalculation} onChoose={openTimer} onClose={() => setRecalculation(null)} />
-      )}
-      {isConfirmingDelete && (
-        <ConfirmSheet
-          title={t('home.deletePlan.title')}
-          message={t('home.deletePlan.message', { name })}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => void removeRecords(app, 'plans', [plan.id])}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
       )}
     </Card>
   );

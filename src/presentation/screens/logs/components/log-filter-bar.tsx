@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GENERIC_BEAN_ID, type LogFilter } from '@domain/logs/filter-logs';
 import { useBeans, useProfiles } from '@presentation/base/hooks/use-catalog';
@@ -8,7 +8,7 @@ import { radii, sizes, spacing } from '@presentation/base/theme/metrics';
 import { useTheme } from '@presentation/base/theme/theme-context';
 import { Touchable } from '@presentation/base/widgets/buttons/touchable';
 import { SearchField } from '@presentation/base/widgets/inputs/search-field';
-import { Column, Row } from '@presentation/base/widgets/layout/stack';
+import { Column } from '@presentation/base/widgets/layout/stack';
 import { ChoiceSheet } from '@presentation/base/widgets/sheets/choice-sheet';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { Icon } from '@presentation/base/widgets/text/icon';
@@ -38,7 +38,7 @@ function FilterChip({ title, allLabel, records, selectedId, onSelect }: FilterCh
         onPress={() => setIsOpen(true)}
         style={[styles.chip, frame]}
       >
-        <AppText variant="control" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.chipLabel}>
+        <AppText variant="control" color={color} numberOfLines={1} style={styles.chipLabel}>
           {selectedName ?? allLabel}
         </AppText>
         <Icon name="chevron-down" size={16} color={color} />
@@ -68,12 +68,19 @@ export function LogFilterBar({
   const profiles = useProfiles();
   return (
     <Column gap="sm" style={styles.bar}>
-      <SearchField
-        label={t('logs.search')}
-        value={filter.searchText}
-        onChangeText={(searchText) => onChange({ ...filter, searchText })}
-      />
-      <Row>
+      <View style={styles.search}>
+        <SearchField
+          label={t('logs.search')}
+          value={filter.searchText}
+          onChangeText={(searchText) => onChange({ ...filter, searchText })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         <FilterChip
           title={t('bean.label')}
           allLabel={t('logs.allBeans')}
@@ -88,16 +95,17 @@ export function LogFilterBar({
           selectedId={filter.profileId}
           onSelect={(profileId) => onChange({ ...filter, profileId })}
         />
-      </Row>
+      </ScrollView>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  bar: { paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
-    flexShrink: 1,
-    maxWidth: '55%',
+    maxWidth: 240,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

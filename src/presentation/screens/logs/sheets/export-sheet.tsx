@@ -45,7 +45,7 @@ export function ExportSheet({ allLogs, matchingLogs, onClose }: ExportSheetProps
           onSelect={setScope}
         />
       )}
-      <AppText color="textSecondary">{t('export.summary', { count: logs.length })}</AppText>
+      {progress === null && <AppText color="textSecondary">{t('export.summary', { count: logs.length })}</AppText>}
       {progress === null ? (
         <DividedRows>
           <ListRow
