@@ -28,7 +28,7 @@ export const TEXT_STYLES = {
   header: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   statistic: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 35, letterSpacing: -0.6 },
-  figure: { fontFamily: fonts.extraBold, fontSize: 44, lineHeight: 54, letterSpacing: -1.2 },
+  figure: { fontFamily: fonts.extraBold, fontSize: 44, lineHeight: 54 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
