@@ -67,7 +67,7 @@ function DevActions({ environment: { behavior, services, tipBilling }, relaunchA
 
   return (
     <>
-      <ButtonSection title={`Clock, ${state.clockOffsetMs / MINUTE_MS} min ahead`}>
+      <ButtonSection title={`Clock, ${Math.round(state.clockOffsetMs / MINUTE_MS)} min ahead`}>
         {Object.entries(CLOCK_STEPS_MS).map(([label, stepMs]) =>
           renderAction(label, () => behavior.setState({ clockOffsetMs: state.clockOffsetMs + stepMs })),
         )}
