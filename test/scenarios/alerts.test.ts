@@ -42,6 +42,24 @@ describe('alerts', () => {
     expect(alertOutput.playTone).toHaveBeenCalledTimes(1);
   });
 
+  it('appear in a sheet that is open when they fire', async () => {
+    await renderRunningTimer();
+    await pressButton('Abort');
+
+    await waitSec(DRYING_SEC);
+
+    expect(screen.getByText('Dry end expected now')).toBeOnTheScreen();
+  });
+
+  it('do not appear in a sheet that opens after them', async () => {
+    await renderRunningTimer();
+    await waitSec(DRYING_SEC);
+
+    await pressButton('Abort');
+
+    expect(screen.queryByText('Dry end expected now')).toBeNull();
+  });
+
   it('are spoken in the app language when that is switched on', async () => {
     const { alertOutput } = await renderRunningTimer({ spokenAlertsEnabled: true });
 

@@ -7,7 +7,8 @@ const TRANSITION_TIMEOUT_MS = 400;
 export const SCENES = Object.entries({ ...ROAST_SCENES, ...LIBRARY_SCENES, ...SETTINGS_SCENES });
 
 /** Launches the app, leads it to the state of `scene`, and hides the dev menu's handle. */
-export async function openScene(app, { steps, ...launchOptions }) {
+export async function openScene(app, { steps, hasFakeTimers, ...launchOptions }) {
+  if (hasFakeTimers) await app.page.clock.install();
   await app.launch(launchOptions);
   await app.page.addStyleTag({ content: '[aria-label="Dev menu"] { display: none; }' });
   await steps?.(app);

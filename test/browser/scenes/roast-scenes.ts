@@ -135,6 +135,15 @@ export const ROAST_SCENES = {
     },
   },
   'timer-abort-sheet': { records: withRoast(200), steps: ({ tap, t }) => tap(t('timer.abort.label')) },
+  'timer-alert-sheet': {
+    records: withRoast(200),
+    steps: async ({ page, tap, getText, t }) => {
+      await tap(t('timer.abort.label'));
+      await page.clock.runFor('02:00');
+      await getText(t('alert.phaseEnd.drying')).waitFor();
+    },
+    hasFakeTimers: true,
+  },
   'timer-overdue-sheet': { records: withRoast(2 * HOUR_SEC, IN_DEVELOPMENT) },
   'timer-finished-not-logged': {
     records: withRoast(690, IN_DEVELOPMENT, buildWeatherRecords({ settings: { loggingEnabled: false } })),

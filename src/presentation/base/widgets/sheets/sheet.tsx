@@ -12,6 +12,8 @@ import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
 import { Column, Row } from '@presentation/base/widgets/layout/stack';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 
+import { SheetPhaseAlert } from './sheet-phase-alert';
+
 const SLIDE_DISTANCE = 80;
 
 interface SheetProps {
@@ -56,6 +58,7 @@ export function Sheet({ title, onClose, hasOwnScroll, footer, children }: SheetP
             slideStyle,
           ]}
         >
+          <SheetPhaseAlert />
           <Row style={styles.header}>
             <AppText role="heading" variant="header" style={styles.title}>
               {title}
