@@ -3,12 +3,12 @@ import { loadRecords } from '@application/records';
 import { reserveBatchNumber, updateSettings } from '@application/settings/settings-operations';
 import { clearActiveRoast } from '@application/timer/active-roast';
 import { insertLog, sortLogs, upsertLog, upsertLogs } from '@domain/logs/log-order';
-import type { CompletedRoast } from '@domain/roast/roast-log';
+import { findHighestBatchNumber, type CompletedRoast } from '@domain/roast/roast-log';
 import type { WriteResult } from '@domain/storage/database';
 
 /** Raises the batch counter above every number in `logs`, which come from an import or outlived the settings. */
 function raiseBatchCounter(app: App, logs: readonly CompletedRoast[]): void {
-  const lastBatchNumber = logs.reduce((maximum, { batchNumber }) => Math.max(maximum, batchNumber ?? 0), 0);
+  const lastBatchNumber = findHighestBatchNumber(logs);
   if (lastBatchNumber > app.stores.settings.getState().lastBatchNumber) void updateSettings(app, { lastBatchNumber });
 }
 

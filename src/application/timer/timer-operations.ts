@@ -38,13 +38,13 @@ function getDisplayedSec(app: App, roast: ActiveRoast): number {
 
 async function changeActiveRoast(
   app: App,
-  change: (roast: ActiveRoast, now: IsoDateTime) => ActiveRoast,
+  change: (roast: ActiveRoast, now: IsoDateTime, displayedSec: number) => ActiveRoast,
 ): Promise<WriteResult> {
   const { roast } = app.stores.timer.getState();
   if (!roast) return NO_WRITE;
   confirmTap(app);
-  const displayedRoast = recordElapsedSec(roast, getDisplayedSec(app, roast));
-  return saveActiveRoast(app, change(displayedRoast, app.services.clock.getNow()));
+  const displayedSec = getDisplayedSec(app, roast);
+  return saveActiveRoast(app, change(recordElapsedSec(roast, displayedSec), app.services.clock.getNow(), displayedSec));
 }
 
 /** Does nothing while another roast is active. */
@@ -72,7 +72,7 @@ export function resumeTimer(app: App): Promise<WriteResult> {
 }
 
 export function markEvent(app: App): Promise<WriteResult> {
-  return changeActiveRoast(app, (roast) => markNextEvent(roast, getDisplayedSec(app, roast)));
+  return changeActiveRoast(app, (roast, _now, displayedSec) => markNextEvent(roast, displayedSec));
 }
 
 export function undoMark(app: App): Promise<WriteResult> {

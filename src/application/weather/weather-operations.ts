@@ -6,6 +6,7 @@ import type { LocationFailure } from '@domain/device/location-source';
 import type { WriteResult } from '@domain/storage/database';
 import type { WeatherConditions } from '@domain/weather/weather-conditions';
 import {
+  findCachedForecast,
   getExpiresAt,
   shouldRefreshSilently,
   type HourlyForecast,
@@ -25,7 +26,7 @@ export function getCurrentSnapshot(app: App): WeatherSnapshot | null {
 function saveSnapshot(app: App, values: SnapshotValues): Promise<WriteResult> {
   const snapshot = { ...values, id: app.services.createId(), expiresAt: getExpiresAt(values.fetchedAt) };
   const previousSnapshots = getRecords(app, 'snapshots');
-  const cachedForecast = [...previousSnapshots, snapshot].findLast(({ hourly }) => hourly.length > 0);
+  const cachedForecast = findCachedForecast([...previousSnapshots, snapshot]);
 
   void saveRecords(app, 'snapshots', [snapshot]);
   void updateSettings(app, { lastWeatherId: snapshot.id });

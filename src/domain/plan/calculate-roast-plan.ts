@@ -37,7 +37,7 @@ export function calculateRoastPlan(input: RoastPlanInput): RoastPlan {
     dryingSec: calculateAdjustedSec('drying', input),
     maillardSec: calculateAdjustedSec('maillard', input),
     developmentSec: calculateUnadjustedDurations(input.profile, input.baseTotalSec).developmentSec,
-    difficultyIndex: calculateDifficultyIndex(input.weather, input.bean ?? GENERIC_BEAN),
+    difficultyIndex: calculateDifficultyIndex(input.weather, input.bean),
   };
 }
 

@@ -27,7 +27,7 @@ export function applyWeather(roast: PlannedRoast, weather: WeatherSnapshot, bean
     weatherSource: weather.source,
     weatherTempC: weather.temperatureC,
     weatherHumidityPct: weather.humidityPct,
-    difficultyIndex: calculateDifficultyIndex(weather, bean ?? undefined),
+    difficultyIndex: calculateDifficultyIndex(weather, bean),
   };
 }
 

@@ -155,5 +155,5 @@ export function calculateLogDifficultyIndex(
   bean: BeanProperties | null,
 ): number | null {
   if (temperatureC === null || humidityPct === null) return null;
-  return calculateDifficultyIndex({ temperatureC, humidityPct }, bean ?? undefined);
+  return calculateDifficultyIndex({ temperatureC, humidityPct }, bean);
 }

@@ -127,3 +127,8 @@ export function hasPlan<Log extends RoastLog>(log: Log): log is Log & PlannedRoa
     log.plannedDevelopmentSec !== null
   );
 }
+
+/** Returns 0 if none of `logs` has a batch number. */
+export function findHighestBatchNumber(logs: readonly RoastLog[]): number {
+  return logs.reduce((maximum, { batchNumber }) => Math.max(maximum, batchNumber ?? 0), 0);
+}

@@ -1,6 +1,6 @@
 import type { Bean } from '@domain/beans/bean';
 import type { RoastProfile } from '@domain/profiles/roast-profile';
-import type { CompletedRoast, PlannedRoast, RoastLog } from '@domain/roast/roast-log';
+import { findHighestBatchNumber, type CompletedRoast, type PlannedRoast, type RoastLog } from '@domain/roast/roast-log';
 import type { IsoDateTime } from '@domain/time/iso-date-time';
 
 import type { BackupSettings } from './backup-settings';
@@ -105,8 +105,7 @@ function findNewerSettings(stored: BackupSettings, imported: readonly BackupSett
 }
 
 function findLastBatchNumber(settings: readonly BackupSettings[], logs: readonly CompletedRoast[]): number {
-  const lastCounter = Math.max(...settings.map(({ lastBatchNumber }) => lastBatchNumber));
-  return logs.reduce((maximum, { batchNumber }) => Math.max(maximum, batchNumber ?? 0), lastCounter);
+  return Math.max(findHighestBatchNumber(logs), ...settings.map(({ lastBatchNumber }) => lastBatchNumber));
 }
 
 function numberArtisanLogs(

@@ -33,3 +33,8 @@ export function shouldRefreshSilently(snapshot: WeatherSnapshot, now: IsoDateTim
   if (snapshot.source === 'manual') return isSnapshotStale(snapshot, now);
   return snapshot.forecastHourAt !== null || getDurationMs(snapshot.fetchedAt, now) > FORECAST_REFRESH_AFTER_MS;
 }
+
+/** Returns the last of `snapshots` that has an hourly forecast. */
+export function findCachedForecast(snapshots: readonly WeatherSnapshot[]): WeatherSnapshot | undefined {
+  return snapshots.findLast(({ hourly }) => hourly.length > 0);
+}

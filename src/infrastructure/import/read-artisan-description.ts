@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@core/text';
 import { MAX_NAME_LENGTH } from '@domain/input/field-schemas';
 
 import { ARTISAN_DEFAULT_TITLES } from './artisan-default-titles';
@@ -28,7 +29,7 @@ export function readArtisanDescription(profile: ArtisanProfile): ArtisanDescript
   const title = readLabel(profile['title']);
   const label = beans === '' ? title : beans;
   const [firstLine = ''] = label.split('\n', 1);
-  const fullName = firstLine.replace(/\s+/g, ' ').trim();
+  const fullName = collapseWhitespace(firstLine);
   const beanName = truncateName(fullName);
 
   const paragraphs = [

@@ -1,14 +1,7 @@
 import { roundHalfUp } from '@core/math';
+import type { EventTimes } from '@domain/roast/roast-log';
 
 import { readList, readNumber, type ArtisanProfile } from './artisan-fields';
-
-/** Whole seconds since the charge. Those that are set are positive and strictly ascending. */
-interface ArtisanMarks {
-  dryEndSec: number | null;
-  firstCrackSec: number | null;
-  secondCrackSec: number | null;
-  totalSec: number;
-}
 
 /** Indices into `timeindex`, whose values are in turn indices into the sample times, `timex`. */
 const EVENT_INDICES = { charge: 0, dryEnd: 1, firstCrack: 2, secondCrack: 4, drop: 6 };
@@ -23,8 +16,8 @@ function readRecordingSec(profile: ArtisanProfile, event: keyof typeof EVENT_IND
   return readNumber(readList(profile['timex'])[sampleIndex]);
 }
 
-/** Returns null if the profile has no drop after the charge. */
-export function readArtisanMarks(profile: ArtisanProfile): ArtisanMarks | null {
+/** Returns whole seconds, positive and strictly ascending where set, or null if there is no drop after the charge. */
+export function readArtisanMarks(profile: ArtisanProfile): EventTimes | null {
   const chargeSec = readRecordingSec(profile, 'charge') ?? 0;
 
   function readMarkBetween(event: keyof typeof EVENT_INDICES, startSec: number, endSec: number): number | null {

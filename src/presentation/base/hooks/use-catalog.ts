@@ -22,6 +22,10 @@ export function useBeans(): Bean[] {
   return sortByName(beans);
 }
 
+export function useBean(beanId: string | null): Bean | null {
+  return useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId) ?? null);
+}
+
 /** Returns the built-in profiles with translated names, then the custom ones in alphabetical order. */
 export function useProfiles(): RoastProfile[] {
   const { t } = useTranslation();

@@ -5,7 +5,8 @@ import { deleteBean } from '@application/catalog/catalog-operations';
 import { describeBean } from '@presentation/base/formatting/describe-records';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { joinParts } from '@presentation/base/formatting/join-parts';
-import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
+import { useApp } from '@presentation/base/hooks/app-context';
+import { useBean } from '@presentation/base/hooks/use-catalog';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { DeleteButton } from '@presentation/base/widgets/buttons/delete-button';
 import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
@@ -24,7 +25,7 @@ export function BeanDetailScreen({ navigation, route }: ScreenProps<'BeanDetail'
   const app = useApp();
   const { formatPercent } = useFormatter();
   const openPlanBuilder = useOpenPlanBuilder();
-  const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId));
+  const bean = useBean(beanId);
   // The bean is missing only while the screen closes after its deletion.
   if (!bean) return null;
 

@@ -7,7 +7,8 @@ import { BEAN_DENSITIES, BEAN_PROCESSES, GENERIC_BEAN } from '@domain/beans/bean
 import { beanFormSchema, readBeanForm, type BeanForm } from '@domain/beans/bean-form';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { createResolver } from '@presentation/base/forms/create-resolver';
-import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
+import { useApp } from '@presentation/base/hooks/app-context';
+import { useBean } from '@presentation/base/hooks/use-catalog';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
 import { useValidatedForm } from '@presentation/base/hooks/use-validated-form';
 import { Button } from '@presentation/base/widgets/buttons/button';
@@ -22,7 +23,7 @@ export function BeanFormScreen({ navigation, route }: ScreenProps<'BeanForm'>): 
   const { t } = useTranslation();
   const app = useApp();
   const { formatInput } = useFormatter();
-  const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId));
+  const bean = useBean(beanId);
   const properties = bean ?? GENERIC_BEAN;
 
   const { control, handleSubmit } = useValidatedForm<BeanForm>(createResolver(beanFormSchema), {

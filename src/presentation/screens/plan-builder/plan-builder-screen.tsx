@@ -9,6 +9,7 @@ import { DEFAULT_PROFILE, findProfile } from '@domain/profiles/roast-profile';
 import type { WeatherSnapshot } from '@domain/weather/weather-snapshot';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
+import { useBean } from '@presentation/base/hooks/use-catalog';
 import { useCurrentSnapshot } from '@presentation/base/hooks/use-current-snapshot';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { Notice } from '@presentation/base/widgets/feedback/notice';
@@ -31,12 +32,12 @@ function PlanBuilder({
   route,
   weather,
 }: ScreenProps<'PlanBuilder'> & { weather: WeatherSnapshot }): ReactElement {
-  const { profileId = null, beanId, chargeWeightG = null, baseTotalSec, repeatedLogId = null } = route.params;
+  const { profileId = null, beanId = null, chargeWeightG = null, baseTotalSec, repeatedLogId = null } = route.params;
   const { t } = useTranslation();
   const app = useApp();
   const { formatInput, formatDate } = useFormatter();
   const profile = useAppStore('records', ({ profiles }) => findProfile(profiles, profileId) ?? DEFAULT_PROFILE);
-  const bean = useAppStore('records', ({ beans }) => beans.find(({ id }) => id === beanId) ?? null);
+  const bean = useBean(beanId);
   const hasActiveRoast = useAppStore('timer', ({ roast }) => roast !== null);
   const areLogsLoaded = useAppStore('logs', ({ isLoaded }) => isLoaded);
   const [weightText, setWeightText] = useState(formatInput(chargeWeightG));

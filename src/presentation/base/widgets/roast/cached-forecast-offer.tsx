@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { saveForecastHour } from '@application/weather/weather-operations';
 import { findCurrentHour } from '@domain/weather/roasting-hours';
-import { isSnapshotStale } from '@domain/weather/weather-snapshot';
+import { findCachedForecast, isSnapshotStale } from '@domain/weather/weather-snapshot';
 import { useFormatter } from '@presentation/base/formatting/formatter-context';
 import { useApp, useAppStore } from '@presentation/base/hooks/app-context';
 import { useCurrentSnapshot } from '@presentation/base/hooks/use-current-snapshot';
@@ -20,9 +20,7 @@ export function CachedForecastOffer({ onAccept }: { onAccept?: () => void }): Re
   const { formatConditions, formatTime } = useFormatter();
   const snapshot = useCurrentSnapshot();
   const isOnline = useAppStore('weather', (weather) => weather.isOnline);
-  const cachedForecast = useAppStore('records', ({ snapshots }) =>
-    snapshots.findLast(({ hourly }) => hourly.length > 0),
-  );
+  const cachedForecast = useAppStore('records', ({ snapshots }) => findCachedForecast(snapshots));
   const now = useNow(snapshot?.expiresAt);
 
   if (isOnline || !snapshot || !cachedForecast || !isSnapshotStale(snapshot, now)) return null;

@@ -8,6 +8,9 @@ import { PHASE_COLOR_NAMES } from '@presentation/base/theme/colors';
 import { radii } from '@presentation/base/theme/metrics';
 import { useTheme } from '@presentation/base/theme/theme-context';
 
+/** How the three labels under a phase bar are aligned. */
+export const PHASE_LABEL_ALIGNMENTS = { drying: 'flex-start', maillard: 'center', development: 'flex-end' } as const;
+
 /** A null phase was not recorded. */
 export type OptionalPhaseDurations = Record<`${Phase}Sec`, number | null>;
 

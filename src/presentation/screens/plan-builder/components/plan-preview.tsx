@@ -71,9 +71,7 @@ export function PlanPreview(props: PlanPreviewProps): ReactElement {
     <Section title={joinParts(t('plan.today'), formatConditions(weather.temperatureC, weather.humidityPct))}>
       {isSnapshotStale(weather, now) && <Notice tone="warning" icon="time-outline" message={t('plan.staleWeather')} />}
       <Card style={styles.card}>
-        <TextWithAside
-          aside={<DifficultyGauge difficultyIndex={calculateDifficultyIndex(weather, selection.bean ?? undefined)} />}
-        >
+        <TextWithAside aside={<DifficultyGauge difficultyIndex={calculateDifficultyIndex(weather, selection.bean)} />}>
           <Caption>{t('plan.estimatedTotal')}</Caption>
           <AppText variant="figure" isTabular>
             {formatDuration(sumPhaseDurations(durations))}

@@ -11,11 +11,9 @@ import { spacing } from '@presentation/base/theme/metrics';
 import { IconButton } from '@presentation/base/widgets/buttons/icon-button';
 import { Card } from '@presentation/base/widgets/cards/card';
 import { Column, Row } from '@presentation/base/widgets/layout/stack';
-import { PhaseBar } from '@presentation/base/widgets/roast/phase-bar';
+import { PHASE_LABEL_ALIGNMENTS, PhaseBar } from '@presentation/base/widgets/roast/phase-bar';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 import { useAppNavigation } from '@presentation/navigation/routes';
-
-const LABEL_ALIGNMENTS = { drying: 'flex-start', maillard: 'center', development: 'flex-end' } as const;
 
 export function ProfileCard({ profile }: { profile: RoastProfile }): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ export function ProfileCard({ profile }: { profile: RoastProfile }): ReactElemen
       <PhaseBar durations={calculateUnadjustedDurations(profile, baseTotalSec)} height={10} />
       <Row isSpread>
         {PHASES.map((phase) => (
-          <Column key={phase} accessible style={{ alignItems: LABEL_ALIGNMENTS[phase] }}>
+          <Column key={phase} accessible style={{ alignItems: PHASE_LABEL_ALIGNMENTS[phase] }}>
             <Caption>{t(`phase.${phase}`)}</Caption>
             <AppText variant="captionStrong">{formatPercent(profile[`${phase}Pct`])}</AppText>
           </Column>

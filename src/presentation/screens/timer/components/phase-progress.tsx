@@ -11,9 +11,9 @@ import { formatDuration } from '@presentation/base/formatting/format-duration';
 import { useAppStore } from '@presentation/base/hooks/app-context';
 import { PHASE_COLOR_NAMES, TIMER_COLORS } from '@presentation/base/theme/colors';
 import { spacing, TRANSITION_MS } from '@presentation/base/theme/metrics';
+import { PHASE_LABEL_ALIGNMENTS } from '@presentation/base/widgets/roast/phase-bar';
 import { AppText, Caption } from '@presentation/base/widgets/text/app-text';
 
-const LABEL_ALIGNMENTS = { drying: 'flex-start', maillard: 'center', development: 'flex-end' } as const;
 const MAX_FONT_SCALE = 1.1;
 
 interface PhaseProps {
@@ -68,7 +68,7 @@ function PhaseLabel(props: PhaseProps): ReactElement {
   const { plannedSec, actualSec, isCurrent, isOver } = usePhaseTime(props);
   const timeProps = { variant: 'bodyStrong', isTabular: true, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
-    <View accessible style={[styles.label, { alignItems: LABEL_ALIGNMENTS[props.phase] }]}>
+    <View accessible style={[styles.label, { alignItems: PHASE_LABEL_ALIGNMENTS[props.phase] }]}>
       <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{t(`phase.${props.phase}`)}</Caption>
       <AppText {...timeProps} numberOfLines={1} color={actualSec === null ? 'textSecondary' : 'textPrimary'}>
         {isOver ? (
