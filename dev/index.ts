@@ -3,11 +3,11 @@ import { Platform } from 'react-native';
 
 import { createApp } from '@presentation/bootstrap/create-app';
 
-import { keepCoveredScreensLaidOut } from './browser/keep-covered-screens-laid-out';
+import { applyBrowserStyles } from './browser/apply-browser-styles';
 import { createDevEnvironment } from './create-dev-environment';
 import { createDevRoot } from './create-dev-root';
 
-if (Platform.OS === 'web') keepCoveredScreensLaidOut();
+if (Platform.OS === 'web') applyBrowserStyles();
 
 const environment = createDevEnvironment();
 registerRootComponent(createDevRoot(createApp(environment.services), environment));

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    opacity: Platform.OS === 'android' ? 0.01 : 0,
+    opacity: 0.01,
   },
 });
