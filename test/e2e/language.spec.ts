@@ -15,7 +15,7 @@ test('a new language applies at once', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'Impostazioni' })).toBeVisible();
 });
 
-test('the language outlasts a reload', async ({ app, page }) => {
+test('the language persists across a reload', async ({ app, page }) => {
   await switchLanguage(app, 'Español');
 
   await page.reload();

@@ -6,7 +6,7 @@ import { insertLog, sortLogs, upsertLog, upsertLogs } from '@domain/logs/log-ord
 import { findHighestBatchNumber, type CompletedRoast } from '@domain/roast/roast-log';
 import type { WriteResult } from '@domain/storage/database';
 
-/** Raises the batch counter above every number in `logs`, which come from an import or outlived the settings. */
+/** Raises the batch counter above every number in `logs`, which were imported or whose settings were lost. */
 function raiseBatchCounter(app: App, logs: readonly CompletedRoast[]): void {
   const lastBatchNumber = findHighestBatchNumber(logs);
   if (lastBatchNumber > app.stores.settings.getState().lastBatchNumber) void updateSettings(app, { lastBatchNumber });

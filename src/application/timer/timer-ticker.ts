@@ -21,10 +21,10 @@ function tickRoast(app: App, roast: ActiveRoast): Unsubscribe {
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleTick(): void {
-    timeout = setTimeout(() => tick(true), SECOND_MS - (previousElapsedMs % SECOND_MS));
+    timeout = setTimeout(() => handleTick(true), SECOND_MS - (previousElapsedMs % SECOND_MS));
   }
 
-  function tick(canAlert: boolean): void {
+  function handleTick(canAlert: boolean): void {
     const now = clock.getNow();
     const monotonicMs = clock.getMonotonicMs();
     const correctedRoast = correctClockRollback(roast, previousElapsedMs + monotonicMs - previousMonotonicMs, now);
@@ -44,7 +44,7 @@ function tickRoast(app: App, roast: ActiveRoast): Unsubscribe {
   // In the background the local notification takes the place of the alerts.
   const unsubscribeLifecycle = lifecycle.subscribe((isForeground) => {
     clearTimeout(timeout);
-    if (isForeground) tick(false);
+    if (isForeground) handleTick(false);
   });
   return () => {
     clearTimeout(timeout);

@@ -53,7 +53,7 @@ function createWriteSteps(app: App, changes: ImportChanges): WriteStep[] {
     () => saveRecords(app, 'beans', changes.beans),
     () => saveRecords(app, 'profiles', changes.profiles),
     () => saveRecords(app, 'plans', changes.plans),
-    // A plan that outlived an interruption could be started, and would then overwrite the log with its id.
+    // A plan still stored after an interruption could be started, and would then overwrite the log with its id.
     () => removeRecords(app, 'plans', changes.removedPlanIds),
     ...splitIntoBatches(changes.logs, WRITE_BATCH_SIZE).map((batch) => () => saveLogs(app, batch)),
   );

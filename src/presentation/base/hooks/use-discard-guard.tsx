@@ -10,8 +10,8 @@ type Action = () => void;
 
 export interface DiscardGuard {
   /** Runs `action`, which leaves the screen, without asking. A second call does nothing. */
-  leave: (action: Action) => void;
-  /** Like `leave`, but asks first if there are unsaved changes. */
+  leaveScreen: (action: Action) => void;
+  /** Like `leaveScreen`, but asks first if there are unsaved changes. */
   confirmAndLeave: (action: Action) => void;
   /** Render this in the screen. */
   discardSheet: ReactElement | null;
@@ -26,7 +26,7 @@ export function useDiscardGuard<Form extends FieldValues>(control: Control<Form>
   const [pending, setPending] = useState<{ action: Action } | null>(null);
   const isLeavingRef = useRef(false);
 
-  function leave(action: Action): void {
+  function leaveScreen(action: Action): void {
     if (isLeavingRef.current) return;
     isLeavingRef.current = true;
     action();
@@ -47,15 +47,15 @@ export function useDiscardGuard<Form extends FieldValues>(control: Control<Form>
   });
 
   return {
-    leave,
-    confirmAndLeave: (action) => (isDirty ? setPending({ action }) : leave(action)),
+    leaveScreen,
+    confirmAndLeave: (action) => (isDirty ? setPending({ action }) : leaveScreen(action)),
     discardSheet: pending && (
       <ConfirmSheet
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
-        onConfirm={() => leave(pending.action)}
+        onConfirm={() => leaveScreen(pending.action)}
         onClose={() => setPending(null)}
       />
     ),

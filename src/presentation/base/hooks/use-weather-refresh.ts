@@ -14,7 +14,7 @@ export function isLocationFailure(failure: RefreshFailure | undefined): failure 
 interface WeatherRefresh {
   isRefreshing: boolean;
   /** Resolves to the failure, or null. A failure that is not about the location is shown as a toast. */
-  refresh: () => Promise<RefreshFailure | null>;
+  runRefresh: () => Promise<RefreshFailure | null>;
 }
 
 export function useWeatherRefresh(): WeatherRefresh {
@@ -22,12 +22,12 @@ export function useWeatherRefresh(): WeatherRefresh {
   const app = useApp();
   const isRefreshing = useAppStore('weather', (weather) => weather.isRefreshing);
 
-  async function refresh(): Promise<RefreshFailure | null> {
+  async function runRefresh(): Promise<RefreshFailure | null> {
     const result = await refreshWeather(app);
     if (result.ok) return null;
     if (!isLocationFailure(result.error)) showErrorToast(t(`weather.failure.${result.error}`));
     return result.error;
   }
 
-  return { isRefreshing, refresh };
+  return { isRefreshing, runRefresh };
 }

@@ -39,7 +39,7 @@ export function BeanFormScreen({ navigation, route }: ScreenProps<'BeanForm'>): 
   const {
     field: { value: process, onChange: setProcess },
   } = useController({ control, name: 'process' });
-  const { leave, discardSheet } = useDiscardGuard(control);
+  const { leaveScreen, discardSheet } = useDiscardGuard(control);
 
   function saveAndNavigate(form: BeanForm): void {
     const { id } = saveBean(app, beanId, readBeanForm(form));
@@ -47,7 +47,7 @@ export function BeanFormScreen({ navigation, route }: ScreenProps<'BeanForm'>): 
     else navigation.goBack();
   }
 
-  const submit = handleSubmit((form) => leave(() => saveAndNavigate(form)));
+  const submit = handleSubmit((form) => leaveScreen(() => saveAndNavigate(form)));
   return (
     <Screen
       title={bean ? t('bean.editTitle') : t('bean.newTitle')}

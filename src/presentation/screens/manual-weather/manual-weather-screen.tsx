@@ -29,17 +29,17 @@ export function ManualWeatherScreen({ navigation, route }: ScreenProps<'ManualWe
   const { formatInput } = useFormatter();
   const unit = useAppStore('settings', (settings) => settings.unit);
   const snapshot = useCurrentSnapshot();
-  const { isRefreshing, refresh } = useWeatherRefresh();
+  const { isRefreshing, runRefresh } = useWeatherRefresh();
 
   const lastEntry = snapshot?.source === 'manual' ? snapshot : null;
   const { control, handleSubmit } = useValidatedForm<WeatherForm>(createResolver(createWeatherFormSchema(unit, true)), {
     temperature: formatInput(lastEntry && convertFromCelsius(lastEntry.temperatureC, unit)),
     humidity: formatInput(lastEntry && lastEntry.humidityPct),
   });
-  const { leave, discardSheet } = useDiscardGuard(control);
+  const { leaveScreen, discardSheet } = useDiscardGuard(control);
 
   function closeScreen(): void {
-    leave(() => (nextPlan ? navigation.replace('PlanBuilder', nextPlan) : navigation.goBack()));
+    leaveScreen(() => (nextPlan ? navigation.replace('PlanBuilder', nextPlan) : navigation.goBack()));
   }
 
   function saveWeather(form: WeatherForm): void {
@@ -49,7 +49,7 @@ export function ManualWeatherScreen({ navigation, route }: ScreenProps<'ManualWe
   }
 
   async function fetchLocalWeather(): Promise<void> {
-    const newFailure = await refresh();
+    const newFailure = await runRefresh();
     if (!navigation.isFocused()) return;
     if (newFailure) navigation.setParams({ failure: newFailure });
     else closeScreen();

@@ -38,7 +38,7 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
     development: formatInput(template.developmentPct),
     baseTime: formatDuration(template.baseTotalSec),
   });
-  const { leave, discardSheet } = useDiscardGuard(control);
+  const { leaveScreen, discardSheet } = useDiscardGuard(control);
 
   function saveAndNavigate(form: ProfileForm): void {
     const { id } = saveProfile(app, profileId, readProfileForm(form));
@@ -48,10 +48,10 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
 
   function deleteAndLeave(deletedProfile: RoastProfile): void {
     void deleteProfile(app, deletedProfile);
-    leave(() => navigation.goBack());
+    leaveScreen(() => navigation.goBack());
   }
 
-  const submit = handleSubmit((form) => leave(() => saveAndNavigate(form)));
+  const submit = handleSubmit((form) => leaveScreen(() => saveAndNavigate(form)));
   return (
     <Screen
       title={profileId === null ? t('profile.newTitle') : t('profile.editTitle')}

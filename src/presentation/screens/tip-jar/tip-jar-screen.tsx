@@ -20,7 +20,7 @@ const PRODUCT_ICONS = { tip_small: 'cafe-outline', tip_medium: 'bag-outline', ti
 export function TipJarScreen(): ReactElement {
   const { t } = useTranslation();
   const hasTipped = useAppStore('records', ({ tips }) => tips.length > 0);
-  const { products, purchasingProductId, outcome, reloadProducts, purchase } = useTipJar();
+  const { products, purchasingProductId, outcome, reloadProducts, startPurchase } = useTipJar();
 
   return (
     <Screen title={t('tips.title')}>
@@ -61,7 +61,7 @@ export function TipJarScreen(): ReactElement {
                       label={localizedPrice}
                       accessibilityLabel={`${t(`tips.products.${productId}`)}, ${localizedPrice}`}
                       isBusy={purchasingProductId === productId}
-                      onPress={() => void purchase(productId)}
+                      onPress={() => void startPurchase(productId)}
                     />
                   </View>
                 }

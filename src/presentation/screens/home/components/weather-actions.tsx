@@ -13,11 +13,11 @@ const MIN_WIDTH_WITH_ICONS = 390;
 export function WeatherActions({ refreshVariant }: { refreshVariant: 'tonal' | 'outlined' }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isRefreshing, refresh } = useWeatherRefresh();
+  const { isRefreshing, runRefresh } = useWeatherRefresh();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
 
   async function refreshOrEnterManually(): Promise<void> {
-    const failure = await refresh();
+    const failure = await runRefresh();
     const shouldEnterManually = failure !== null && (failure === 'offline' || isLocationFailure(failure));
     // A slow failure must not pull the user away from a screen that they opened in the meantime.
     if (shouldEnterManually && navigation.isFocused()) navigation.navigate('ManualWeather', { failure });

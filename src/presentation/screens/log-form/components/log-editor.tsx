@@ -34,7 +34,7 @@ export function LogEditor({ log, mode }: { log: CompletedRoast; mode: LogFormMod
     createResolver(createLogFormSchema(log, unit, app.services.clock.getNow)),
     getLogFormValues(log, mode, unit, formatter),
   );
-  const { leave, confirmAndLeave, discardSheet } = useDiscardGuard(control);
+  const { leaveScreen, confirmAndLeave, discardSheet } = useDiscardGuard(control);
 
   async function saveAndNavigate(form: LogForm): Promise<void> {
     const editedLog = applyLogForm(log, form, unit, findRecord(app, 'beans', form.beanId));
@@ -49,7 +49,7 @@ export function LogEditor({ log, mode }: { log: CompletedRoast; mode: LogFormMod
     else navigation.replace('LogDetail', detailParams);
   }
 
-  const submit = handleSubmit((form) => leave(() => void saveAndNavigate(form)));
+  const submit = handleSubmit((form) => leaveScreen(() => void saveAndNavigate(form)));
   const detailFields = <DetailFields control={control} log={log} />;
   const eventTimeFields = <EventTimeFields control={control} log={log} />;
 

@@ -16,7 +16,7 @@ interface TipJar {
   /** How the last purchase ended, unless it was paid. */
   outcome: UnpaidStatus | null;
   reloadProducts: () => void;
-  purchase: (productId: TipProductId) => Promise<void>;
+  startPurchase: (productId: TipProductId) => Promise<void>;
 }
 
 export function useTipJar(): TipJar {
@@ -43,7 +43,7 @@ export function useTipJar(): TipJar {
     [app, t],
   );
 
-  async function purchase(productId: TipProductId): Promise<void> {
+  async function startPurchase(productId: TipProductId): Promise<void> {
     if (isPurchasingRef.current) return;
     isPurchasingRef.current = true;
     setPurchasingProductId(productId);
@@ -55,5 +55,5 @@ export function useTipJar(): TipJar {
     if (status !== 'success') setOutcome(status);
   }
 
-  return { products, purchasingProductId, outcome, reloadProducts: () => setProducts(null), purchase };
+  return { products, purchasingProductId, outcome, reloadProducts: () => setProducts(null), startPurchase };
 }
